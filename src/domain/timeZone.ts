@@ -1,0 +1,84 @@
+import {
+  DAY_MS,
+  type ClockReading,
+  type Instant,
+  type LocalDate,
+  type LocalDateTime,
+} from './time';
+
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+const dayStartOffsets = new Map<string, number>();
+
+function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByZone.get(timeZone);
+  if (!formatter) {
+    // No `timeZoneName`: with it, Hermes on iOS returns wrong parts for zones named like "GMT+1".
+    // dayjs's timezone plugin depends on that option and is therefore used only in tests.
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    });
+    formattersByZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+function readOffset(instant: Instant, timeZone: string): number {
+  const parts = getZoneFormatter(timeZone).formatToParts(instant);
+  const readPart = (type: Intl.DateTimeFormatPartTypes): number =>
+    Number(parts.find((part) => part.type === type)?.value);
+  const wallClock = Date.UTC(
+    readPart('year'),
+    readPart('month') - 1,
+    readPart('day'),
+    readPart('hour') % 24, // `hour12: false` may print midnight as 24.
+    readPart('minute'),
+    readPart('second'),
+  );
+  return wallClock - Math.floor(instant / 1000) * 1000;
+}
+
+function getDayStartOffset(utcDayIndex: number, timeZone: string): number {
+  const key = `${timeZone} ${utcDayIndex}`;
+  let offset = dayStartOffsets.get(key);
+  if (offset === undefined) {
+    offset = readOffset(utcDayIndex * DAY_MS, timeZone);
+    dayStartOffsets.set(key, offset);
+  }
+  return offset;
+}
+
+/** Milliseconds that `timeZone` is ahead of UTC. `Intl` is slow, so only transition days miss the cache. */
+function getOffset(instant: Instant, timeZone: string): number {
+  const utcDayIndex = Math.floor(instant / DAY_MS);
+  const offset = getDayStartOffset(utcDayIndex, timeZone);
+  const hasTransition = offset !== getDayStartOffset(utcDayIndex + 1, timeZone);
+  return hasTransition ? readOffset(instant, timeZone) : offset;
+}
+
+export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
+  const wallClock = new Date(instant + getOffset(instant, timeZone)).toISOString();
+  return { date: wallClock.slice(0, 10), time: wallClock.slice(11, 16) };
+}
+
+/** A time inside a daylight-saving gap moves forward by the gap; a repeated time gives its first instant. */
+export function toInstant({ date, time }: LocalDateTime, timeZone: string): Instant {
+  const wallClock = Date.parse(`${date}T${time}:00Z`);
+  const offsetBefore = getOffset(wallClock - DAY_MS, timeZone);
+  const offsetAfter = getOffset(wallClock + DAY_MS, timeZone);
+  if (offsetBefore === offsetAfter) return wallClock - offsetBefore;
+  const validOffset = [offsetBefore, offsetAfter].find(
+    (offset) => getOffset(wallClock - offset, timeZone) === offset,
+  );
+  return wallClock - (validOffset ?? offsetBefore);
+}
+
+export function getToday({ now, timeZone }: ClockReading): LocalDate {
+  return toLocalDateTime(now, timeZone).date;
+}

@@ -1,0 +1,17 @@
+export const notifications = {
+  action: { taken: 'Taken', skip: 'Skip', snooze: 'Snooze 10 min' },
+  channel: { dose: 'Dose reminders', stock: 'Refill alerts' },
+  privateTitle: 'Time for your dose',
+  followUpTitle: 'Not marked yet: {{name}}',
+  privateFollowUpTitle: 'A dose is not marked yet',
+  doseAt: '{{quantity}} at {{time}}',
+  summaryTitle: '{{time}} · {{count}} doses due',
+  followUpSummaryTitle: '{{time}} · {{count}} doses not marked yet',
+  privateSummaryBody: 'Open Dosekeep to see them.',
+  noticeTitle: 'A dose is due',
+  noticeBody: 'Open Dosekeep to keep reminders coming.',
+  refillTitle: '{{name}} is running low',
+  privateRefillTitle: 'An item is running low',
+  testTitle: 'Test reminder',
+  testBody: 'Reminders reach this phone.',
+} as const;
