@@ -1,0 +1,1 @@
+DROP TABLE backup_chunks, backups, sign_in_states, accounts;
