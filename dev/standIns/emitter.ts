@@ -1,0 +1,19 @@
+import type { Unsubscribe } from '../../src/platform/platform';
+
+export interface Emitter {
+  subscribe(listener: () => void): Unsubscribe;
+  emit(): void;
+  removeAllListeners(): void;
+}
+
+export function createEmitter(): Emitter {
+  const listeners = new Set<() => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: () => [...listeners].forEach((listener) => listener()),
+    removeAllListeners: () => listeners.clear(),
+  };
+}
