@@ -82,3 +82,11 @@ export interface CategoryDraft extends Omit<Category, 'id'> {
   /** `null` creates a category. */
   id: string | null;
 }
+
+/** A `categoryId` of `null` matches every item. */
+export function isInCategory(
+  item: Pick<ItemWithRelations, 'categories'>,
+  categoryId: string | null,
+): boolean {
+  return categoryId === null || item.categories.some(({ id }) => id === categoryId);
+}

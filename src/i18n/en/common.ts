@@ -12,6 +12,7 @@ export const common = {
   disclaimer:
     'Dosekeep is not a medical device. It does not diagnose or prescribe. Ask a doctor or pharmacist about anything to do with your doses.',
   saveFailed: 'That couldn’t be saved, and nothing was changed. Please try again.',
+  systemSettingFailed: 'That didn’t open. Find Dosekeep in your phone’s Settings app.',
   noConnection: 'No connection, try again',
   autoBadge: 'auto – not confirmed',
   enoughForCourse: 'Enough to finish the course',

@@ -1,0 +1,63 @@
+import { selectLastCatchUpDate, updateLastCatchUpDate } from '../db/catchUpState';
+import { insertRecords, selectRecordsInRange } from '../db/doseRecords';
+import { selectItems } from '../db/items';
+import { markElapsedAlertsSent } from '../db/refillAlertStates';
+import { deleteReceiptsBefore } from '../db/responseReceipts';
+import { deleteSnoozesBefore } from '../db/snoozes';
+import { appendStockEvents } from '../db/stockEvents';
+import { indexRecords } from '../domain/dose';
+import type { DoseRecord } from '../domain/doseRecord';
+import { applyAutoDose, createUnmarkedRecord } from '../domain/doseTransition';
+import { getEarlierDate } from '../domain/localDate';
+import {
+  generateOccurrences,
+  getOccurrenceInstant,
+  getRunningSchedules,
+} from '../domain/occurrence';
+import type { StockEvent } from '../domain/stockEvent';
+import { DAY_MS, type LocalDate } from '../domain/time';
+import type { WriteContext } from './context';
+
+const RECEIPT_RETENTION_MS = 90 * DAY_MS;
+
+function recordElapsedOccurrences(context: WriteContext, from: LocalDate): void {
+  const { database, clock, today, createId } = context;
+  const existingRecords = indexRecords(selectRecordsInRange(database, { from, to: today }));
+  const records: DoseRecord[] = [];
+  const events: StockEvent[] = [];
+
+  for (const item of selectItems(database)) {
+    let stock = item.quantity;
+    for (const occurrence of generateOccurrences(getRunningSchedules(item), from, today)) {
+      if (existingRecords.has(occurrence.id)) continue;
+      const at = getOccurrenceInstant(occurrence, clock.timeZone);
+      if (at > clock.now || at < occurrence.schedule.effectiveFrom) continue;
+
+      const unmarked = createUnmarkedRecord(createId(), item, occurrence, clock.timeZone);
+      const { record, stockChanges } = item.autoDose
+        ? applyAutoDose(unmarked, stock, clock.timeZone)
+        : { record: unmarked, stockChanges: [] };
+      records.push(record);
+      for (const change of stockChanges) {
+        stock += change.delta;
+        events.push({ ...change, id: createId(), itemId: item.id, at, doseRecordId: record.id });
+      }
+    }
+  }
+  insertRecords(database, records);
+  appendStockEvents(database, events);
+}
+
+/** Writes a record for each elapsed occurrence that has none. */
+export function catchUp(context: WriteContext): void {
+  const { database, clock, today } = context;
+  // The cursor is a date, not an instant: flying east can move an occurrence to before the last run.
+  const lastDate = selectLastCatchUpDate(database);
+  recordElapsedOccurrences(context, getEarlierDate(lastDate ?? today, today));
+  markElapsedAlertsSent(database, clock.now);
+  if (lastDate !== today) {
+    updateLastCatchUpDate(database, today);
+    deleteReceiptsBefore(database, clock.now - RECEIPT_RETENTION_MS);
+    deleteSnoozesBefore(database, clock.now - DAY_MS);
+  }
+}

@@ -1,0 +1,25 @@
+import { getToday } from '../domain/timeZone';
+import type { Database } from '../platform/database';
+import type { Platform } from '../platform/platform';
+import { catchUp } from './catchUp';
+import type { WriteContext } from './context';
+
+/**
+ * Runs catch-up and then `write` in one transaction, so that a write never changes the outcome of an
+ * earlier dose. `write` must be synchronous.
+ */
+export function runWrite<Value>(
+  database: Database,
+  platform: Pick<Platform, 'clock' | 'createId'>,
+  write: (context: WriteContext) => Value,
+): Value {
+  const clock = platform.clock.read();
+  const today = getToday(clock);
+  const context = { database, clock, today, createId: platform.createId };
+  let value!: Value;
+  database.withTransactionSync(() => {
+    catchUp(context);
+    value = write(context);
+  });
+  return value;
+}

@@ -1,0 +1,38 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Platform } from '../platform/platform';
+import type { AppState } from './appState';
+import { createDoseActions, type DoseActions } from './doseActions';
+import { createItemActions, type ItemActions } from './itemActions';
+import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
+import { createReminderActions, type ReminderActions } from './reminderActions';
+import { createStoreCore } from './storeCore';
+import { createViewActions, type ViewActions } from './viewActions';
+
+export type AppActions = DoseActions &
+  ItemActions &
+  LifecycleActions &
+  ReminderActions &
+  ViewActions;
+
+export interface AppStore {
+  state: StoreApi<AppState>;
+  actions: AppActions;
+  platform: Platform;
+}
+
+/** Registers the notification response handler at once, so it also works without a mounted `App`. */
+export function createAppStore(platform: Platform): AppStore {
+  const core = createStoreCore(platform);
+  return {
+    state: core.state,
+    platform,
+    actions: {
+      ...createDoseActions(core),
+      ...createItemActions(core),
+      ...createLifecycleActions(core),
+      ...createReminderActions(core),
+      ...createViewActions(core),
+    },
+  };
+}

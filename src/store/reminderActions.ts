@@ -1,0 +1,36 @@
+import { i18n } from '../i18n/i18n';
+import type { SystemSetting } from '../platform/reminderScheduler';
+import type { StoreCore } from './storeCore';
+
+export const TEST_REMINDER_DELAY_SECONDS = 5;
+
+/** None of these rejects. The outcome shows in `permissions` and `hasReminderError`. */
+export interface ReminderActions {
+  requestPermission(): Promise<void>;
+  openSystemSetting(setting: SystemSetting): Promise<void>;
+  /** Schedules the whole reminder window again. */
+  rescheduleReminders(): Promise<void>;
+  sendTestReminder(): Promise<void>;
+}
+
+export function createReminderActions({ state, platform, reminders }: StoreCore): ReminderActions {
+  const { scheduler } = platform;
+
+  function reportSystemError(error: unknown): void {
+    console.error('Opening a system prompt or setting failed', error);
+    state.setState({ snackbar: { message: i18n.t('common.systemSettingFailed') } });
+  }
+
+  return {
+    async requestPermission() {
+      await scheduler.requestPermission().catch(reportSystemError);
+      await reminders.sync('all');
+    },
+    openSystemSetting: (setting) => scheduler.openSystemSetting(setting).catch(reportSystemError),
+    rescheduleReminders: () => reminders.sync('all'),
+    sendTestReminder: () =>
+      reminders.scheduleTestReminder(
+        platform.clock.read().now + TEST_REMINDER_DELAY_SECONDS * 1000,
+      ),
+  };
+}

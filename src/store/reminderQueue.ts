@@ -1,0 +1,61 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Instant } from '../domain/time';
+import type { Database } from '../platform/database';
+import type { Platform } from '../platform/platform';
+import { syncReminders, type SyncScope } from '../services/reminders/syncReminders';
+import type { AppState } from './appState';
+
+/** Runs scheduler work one task at a time. Its promises never reject; a failure sets `hasReminderError`. */
+export interface ReminderQueue {
+  enqueue(task: () => Promise<void>): Promise<void>;
+  sync(scope: SyncScope): Promise<void>;
+  scheduleTestReminder(fireAt: Instant): Promise<void>;
+  waitUntilIdle(): Promise<void>;
+}
+
+export function createReminderQueue(
+  state: StoreApi<AppState>,
+  platform: Platform,
+  getDatabase: () => Database,
+): ReminderQueue {
+  let tail = Promise.resolve();
+  let testReminderAt: Instant | null = null;
+
+  function enqueue(task: () => Promise<void>): Promise<void> {
+    tail = tail.then(task).catch((error: unknown) => {
+      console.error('Reminder sync failed', error);
+      state.setState({ hasReminderError: true });
+    });
+    return tail;
+  }
+
+  function sync(requestedScope: SyncScope): Promise<void> {
+    return enqueue(async () => {
+      // After a failure the pending list may name alarms that were never set.
+      const scope = state.getState().hasReminderError ? 'all' : requestedScope;
+      const { permissions, coverage, errors } = await syncReminders(
+        getDatabase(),
+        platform,
+        scope,
+        testReminderAt,
+      );
+      state.setState({
+        permissions,
+        reminderCoverage: coverage,
+        hasReminderError: errors.length > 0,
+      });
+      if (errors.length > 0) throw errors[0];
+    });
+  }
+
+  return {
+    enqueue,
+    sync,
+    scheduleTestReminder(fireAt) {
+      testReminderAt = fireAt;
+      return sync('changes');
+    },
+    waitUntilIdle: () => tail,
+  };
+}
