@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, spacing, type Tone } from '../theme';
+import { Button } from './Button';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: { label: string; icon?: LucideIcon; variant?: 'primary' | 'tonal'; onPress(): void };
+}
+
+/** Centers itself in the free space of a scroll container. */
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <Illustration icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="sheetTitle" align="center">
+          {title}
+        </Text>
+        <Text color="secondary" align="center">
+          {message}
+        </Text>
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ isLargeText }) => ({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    paddingHorizontal: isLargeText ? 0 : spacing.xl,
+    paddingVertical: spacing.lg,
+  },
+  texts: { gap: spacing.sm },
+}));

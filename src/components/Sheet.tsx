@@ -1,0 +1,121 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, radii, spacing, useIsLargeText } from '../theme';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** A tile before the title. */
+  leading?: ReactNode;
+  /** Called by the close button, the backdrop, a swipe down and Android's back button. */
+  onClose(): void;
+  /** Turn off when `onClose` may keep the sheet open, such as to ask about unsaved input. */
+  canSwipeToClose?: boolean;
+  children: ReactNode;
+}
+
+// The library's own background and handle are announced as sliders.
+function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+/** A bottom sheet that is open while it is mounted. It fits its content and scrolls when taller. */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  onClose,
+  canSwipeToClose = true,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  return (
+    <Overlay onRequestClose={onClose}>
+      <Scrim onPress={onClose} />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        topInset={insets.top + spacing.xl}
+        enablePanDownToClose={canSwipeToClose}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <View style={styles.header}>
+              {!isLargeText && leading}
+              <View style={styles.titles}>
+                <Text role="heading" variant="sheetTitle">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="detail" color="secondary">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton
+                icon={X}
+                label={t('components.close')}
+                color="secondary"
+                isFilled
+                onPress={onClose}
+              />
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.full,
+    backgroundColor: colors.divider,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    marginRight: -spacing.xs,
+  },
+  titles: { flex: 1, alignSelf: 'center' },
+}));

@@ -1,0 +1,102 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { createThemedStyles, getTextStyle, sizes, spacing, useTheme } from '../theme';
+import { Field, useFieldStyles, type FieldProps } from './Field';
+import { Text } from './Text';
+
+interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  /** A unit shown after the text, such as "tablets". */
+  suffix?: string;
+  /** A control inside the box, such as an `IconButton`. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  style,
+  suffix,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const sheet = useBottomSheetInternal(true);
+
+  const handleFocus: TextInputProps['onFocus'] = (event) => {
+    // A sheet rises above the keyboard only after a custom input has registered as its target.
+    const { target } = event.nativeEvent;
+    sheet?.animatedKeyboardState.set({ ...sheet.animatedKeyboardState.get(), target });
+    setIsFocused(true);
+    onFocus?.(event);
+  };
+
+  const handleBlur: TextInputProps['onBlur'] = (event) => {
+    setIsFocused(false);
+    onBlur?.(event);
+  };
+
+  return (
+    <Field label={label} error={error} hint={hint} style={style}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focusedBox,
+          !!error && fieldStyles.invalidBox,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          allowFontScaling={false}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.accent}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          {...inputProps}
+        />
+        {suffix ? (
+          <Text color="secondary" style={styles.suffix}>
+            {suffix}
+          </Text>
+        ) : null}
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, textScale }) => {
+  // No `lineHeight`: on iOS it shifts the text of a single-line input off center.
+  const { fontFamily, fontSize } = getTextStyle('name', textScale, 'regular');
+  return {
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: 14,
+      paddingVertical: spacing.sm,
+      fontFamily,
+      fontSize,
+      color: colors.text,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    multilineInput: {
+      minHeight: 96 * textScale,
+      paddingVertical: spacing.md,
+      textAlignVertical: 'top',
+    },
+    suffix: { paddingRight: 14 },
+  };
+});

@@ -1,0 +1,3 @@
+export function LinkAccountScreen(): null {
+  return null;
+}

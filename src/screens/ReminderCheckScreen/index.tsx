@@ -1,0 +1,3 @@
+export function ReminderCheckScreen(): null {
+  return null;
+}
