@@ -20,12 +20,23 @@ linters:
   exclusions:
     presets:
       - std-error-handling
+    rules:
+      # The benchmarks build and run the server.
+      - path: ^bench/
+        linters: [gosec]
+        text: G204
+      # The client is called from goroutines, where require must not be used.
+      - path: ^internal/testsupport/client\.go$
+        linters: [testifylint]
+        text: require-error
 
 formatters:
   enable:
     - gofumpt
     - goimports
   settings:
+    gofumpt:
+      module-path: dosekeep/server
     goimports:
       local-prefixes:
         - dosekeep/server

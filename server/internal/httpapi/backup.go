@@ -54,6 +54,7 @@ func (h *handlers) getBackup(w http.ResponseWriter, r *http.Request) error {
 	w.Header().Add("Vary", "Accept-Encoding")
 
 	destination := downloadWriter{response: w, ctx: r.Context(), stallTimeout: h.StallTimeout}
+	//nolint:gosec // G110: the decoded size was limited when the backup was uploaded.
 	if _, err := io.Copy(destination, body); err != nil {
 		// The status is already sent. Aborting keeps a truncated body from looking complete.
 		getLogEntry(r.Context()).cause = err

@@ -37,6 +37,8 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 	if config.ConnConfig.ConnectTimeout == 0 {
 		config.ConnConfig.ConnectTimeout = connectTimeout
 	}
+	// Releases the row locks of an instance that lost its network in the middle of a transaction.
+	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "60s"
 	// A ping on every checkout discards the connections that a database restart has broken.
 	config.ShouldPing = func(context.Context, pgxpool.ShouldPingParams) bool { return true }
 	config.PingTimeout = pingTimeout
