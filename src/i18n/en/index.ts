@@ -5,6 +5,7 @@ import { common } from './common';
 import { components } from './components';
 import { dose } from './dose';
 import { exportScreen } from './exportScreen';
+import { formError } from './formError';
 import { itemDetail } from './itemDetail';
 import { itemEditor } from './itemEditor';
 import { items } from './items';
@@ -24,6 +25,7 @@ export const en = {
   components,
   dose,
   exportScreen,
+  formError,
   itemDetail,
   itemEditor,
   items,

@@ -1,0 +1,5 @@
+export const MAX_ITEM_NAME_LENGTH = 80;
+export const MAX_CATEGORY_NAME_LENGTH = 30;
+export const MAX_INSTRUCTION_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 1000;
+export const MAX_REFILL_THRESHOLD_DAYS = 90;
