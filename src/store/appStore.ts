@@ -5,6 +5,7 @@ import type { AppState } from './appState';
 import { createDoseActions, type DoseActions } from './doseActions';
 import { createItemActions, type ItemActions } from './itemActions';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
+import { createLookupActions, type LookupActions } from './lookupActions';
 import { createReminderActions, type ReminderActions } from './reminderActions';
 import { createStoreCore } from './storeCore';
 import { createViewActions, type ViewActions } from './viewActions';
@@ -12,6 +13,7 @@ import { createViewActions, type ViewActions } from './viewActions';
 export type AppActions = DoseActions &
   ItemActions &
   LifecycleActions &
+  LookupActions &
   ReminderActions &
   ViewActions;
 
@@ -31,6 +33,7 @@ export function createAppStore(platform: Platform): AppStore {
       ...createDoseActions(core),
       ...createItemActions(core),
       ...createLifecycleActions(core),
+      ...createLookupActions(core),
       ...createReminderActions(core),
       ...createViewActions(core),
     },
