@@ -44,7 +44,7 @@ export interface MemoryScheduler extends ReminderScheduler {
   removeHandler(): void;
 }
 
-const FRESH_INSTALL_STATE: SchedulerState = {
+export const FRESH_SCHEDULER_STATE: SchedulerState = {
   pending: [],
   displayed: [],
   fired: [],
@@ -64,7 +64,7 @@ function omitId<Entry extends { id: string }>(entries: Entry[], id: string): Ent
 
 export function createMemoryScheduler(
   clock: Pick<ManualClock, 'read' | 'onChange'>,
-  initialState: SchedulerState = FRESH_INSTALL_STATE,
+  initialState: SchedulerState = FRESH_SCHEDULER_STATE,
 ): MemoryScheduler {
   const state = createStore<SchedulerState>(() => initialState);
   const { getState, setState } = state;
@@ -86,6 +86,7 @@ export function createMemoryScheduler(
     const { now } = clock.read();
     const { pending } = getState();
     const due = pending.filter(({ fireAt }) => fireAt <= now);
+    if (due.length === 0) return;
     setState({ pending: pending.slice(due.length) });
     due.forEach((notification) => showNotification(notification, notification.fireAt));
   }
@@ -111,6 +112,7 @@ export function createMemoryScheduler(
     });
   }
 
+  fireDueNotifications();
   clock.onChange(fireDueNotifications);
 
   return {

@@ -17,6 +17,7 @@ import {
 import { createMemoryScheduler, type MemoryScheduler } from '../../dev/standIns/memoryScheduler';
 import { createMemoryTokenStore, type MemoryTokenStore } from '../../dev/standIns/memoryTokenStore';
 import { createNetwork, offlineAdapter, type Network } from '../../dev/standIns/network';
+import { REGIONAL_FORMATS } from '../../dev/standIns/regionalFormats';
 import type { RegionalFormat } from '../../src/domain/settings';
 import type { ReminderPermissions } from '../../src/platform/reminderScheduler';
 import type { Platform } from '../../src/platform/platform';
@@ -79,13 +80,7 @@ export async function createTestPlatform(options: TestPlatformOptions = {}): Pro
     fileExporter: createMemoryFileExporter(),
     api: { baseUrl: 'https://api.dosekeep.test', hasNativeGzip: false, adapter: network.adapter },
     DateTimePicker: options.DateTimePicker ?? MissingDateTimePicker,
-    readRegionalFormat: () => ({
-      languageTag: 'en-GB',
-      decimalSeparator: '.',
-      uses24HourClock: true,
-      firstWeekday: 1,
-      ...options.regionalFormat,
-    }),
+    readRegionalFormat: () => ({ ...REGIONAL_FORMATS['en-GB'], ...options.regionalFormat }),
     createId: () => randomUUID(),
     playHapticTick: () => {},
     appVersion: '1.0.0',
