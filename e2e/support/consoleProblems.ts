@@ -1,0 +1,24 @@
+import type { ConsoleMessage, Page } from '@playwright/test';
+
+/** Messages that neither come from the app nor show a fault in it. */
+const IGNORED_MESSAGES = [
+  // Chromium logs every failed request, including those that the app handles, such as a 404 for "no backup".
+  /^Failed to load resource/,
+];
+
+function isProblem(message: ConsoleMessage): boolean {
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    !IGNORED_MESSAGES.some((pattern) => pattern.test(message.text()))
+  );
+}
+
+/** Returns a list that grows with the page's console errors, warnings and uncaught exceptions. */
+export function collectConsoleProblems(page: Page): string[] {
+  const problems: string[] = [];
+  page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (isProblem(message)) problems.push(message.text());
+  });
+  return problems;
+}
