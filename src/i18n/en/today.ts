@@ -1,1 +1,49 @@
-export const today = {} as const;
+export const today = {
+  backToToday: 'Back to today',
+  progress: {
+    count: '{{taken}} of {{total}}',
+    shortCount: '{{taken}}/{{total}}',
+    caption: 'taken',
+    label: '{{taken}} of {{total}} taken',
+  },
+  empty: {
+    title: 'Add your first item',
+    message: 'Add a medicine or supplement. We’ll remind you when to take it and when to buy more.',
+    action: 'Add item',
+  },
+  nothingDue: {
+    title: 'Nothing due',
+    pastMessage: 'No doses were recorded on this day.',
+    noNextDose: 'No doses are planned.',
+    action: 'Show next dose',
+  },
+  nextDose: 'Next dose: {{name}}, {{date}} at {{time}}',
+  allDone: 'All done for today',
+  lowStock: {
+    title: 'Low stock',
+    entry: '{{name}}: {{supply}}',
+    more: '{{count}} more',
+  },
+  reminders: {
+    denied: {
+      title: 'Reminders are off',
+      message: 'You won’t be reminded until you allow notifications in Settings.',
+    },
+    undetermined: {
+      title: 'Reminders are off',
+      message: 'You won’t be reminded until you allow notifications. Tap to allow them.',
+    },
+    channel: {
+      title: 'Dose reminders are blocked',
+      message: 'Turn on “Dose reminders” in your phone’s notification settings.',
+    },
+    exactAlarms: {
+      title: 'Reminders may come late',
+      message: 'Allow “Alarms & reminders” so that they arrive on the minute.',
+    },
+    syncFailed: {
+      title: 'Some reminders couldn’t be set',
+      message: 'Dosekeep will keep trying. Tap to check them.',
+    },
+  },
+} as const;

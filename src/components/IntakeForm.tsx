@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isIntakeInFuture, type Intake } from '../domain/doseTransition';
+import type { Unit } from '../domain/item';
+import { parseAmount, toUnits, type Hundredths } from '../domain/quantity';
+import { useAppState, usePlatform } from '../hooks/useAppStore';
+import { useFormatter } from '../hooks/useFormatter';
+import { useStockAfterDose } from '../hooks/useStockAfterDose';
+import { createThemedStyles, spacing } from '../theme';
+import { Button } from './Button';
+import { DateTimeField } from './DateTimeField';
+import { TextField } from './TextField';
+
+interface IntakeFormProps {
+  initialIntake: Intake;
+  unit: Unit;
+  /** The stock without this dose; `null` for a deleted item. */
+  stock: Hundredths | null;
+  submitLabel: string;
+  onSubmit(intake: Intake): void;
+}
+
+/** Asks how much of a dose was taken, and when. */
+export function IntakeForm({
+  initialIntake,
+  unit,
+  stock,
+  submitLabel,
+  onSubmit,
+}: IntakeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { clock } = usePlatform();
+  const { formatNumber } = useFormatter();
+  const describeStock = useStockAfterDose();
+  const today = useAppState((state) => state.today);
+  const [amountText, setAmountText] = useState(formatNumber(initialIntake.amount));
+  const [at, setAt] = useState(initialIntake.at);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const parsed = parseAmount(amountText);
+  const amount = 'value' in parsed ? parsed.value : null;
+  const isInFuture = isIntakeInFuture(at, clock.read());
+
+  function submit(): void {
+    setIsSubmitted(true);
+    if (amount !== null && !isInFuture) onSubmit({ amount, at });
+  }
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        label={t('dose.intake.amount')}
+        value={amountText}
+        onChangeText={setAmountText}
+        inputMode="decimal"
+        selectTextOnFocus
+        suffix={t(`common.unit.${unit}`, { count: toUnits(amount ?? 0) })}
+        hint={amount !== null && stock !== null ? describeStock(stock - amount, unit) : undefined}
+        error={isSubmitted && 'error' in parsed ? t(`common.quantityError.${parsed.error}`) : null}
+      />
+      <View style={styles.row}>
+        <DateTimeField
+          mode="date"
+          label={t('dose.intake.date')}
+          value={at.date}
+          maximumDate={today}
+          onChange={(date) => setAt({ ...at, date })}
+          style={styles.column}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('dose.intake.time')}
+          value={at.time}
+          onChange={(time) => setAt({ ...at, time })}
+          error={isInFuture ? t('dose.intake.futureError') : null}
+          style={styles.column}
+        />
+      </View>
+      <Button label={submitLabel} onPress={submit} style={styles.submit} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ isLargeText }) => ({
+  form: { gap: spacing.md },
+  row: { flexDirection: isLargeText ? 'column' : 'row', gap: spacing.md },
+  column: isLargeText ? {} : { flex: 1 },
+  submit: { marginTop: spacing.sm },
+}));

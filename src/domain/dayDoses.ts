@@ -1,0 +1,45 @@
+import type { Dose } from './dose';
+import { isAnsweredByPerson } from './doseTransition';
+import { DAY_MS, type Instant, type LocalDate, type TimeOfDay } from './time';
+
+export interface DoseGroup {
+  timeOfDay: TimeOfDay;
+  doses: Dose[];
+}
+
+/** Extra doses are not counted. */
+export interface DoseProgress {
+  takenCount: number;
+  unmarkedCount: number;
+  totalCount: number;
+}
+
+/** `doses` must be ordered by time of day. */
+export function groupDosesByTime(doses: readonly Dose[]): DoseGroup[] {
+  const groups: DoseGroup[] = [];
+  for (const dose of doses) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.timeOfDay === dose.timeOfDay) lastGroup.doses.push(dose);
+    else groups.push({ timeOfDay: dose.timeOfDay, doses: [dose] });
+  }
+  return groups;
+}
+
+export function getDoseProgress(doses: readonly Dose[]): DoseProgress {
+  const scheduledDoses = doses.filter(({ isExtra }) => !isExtra);
+  return {
+    takenCount: scheduledDoses.filter(({ status }) => status === 'taken').length,
+    unmarkedCount: scheduledDoses.filter(({ status }) => status === 'unmarked').length,
+    totalCount: scheduledDoses.length,
+  };
+}
+
+/** False for a later day, where one accidental tap would cancel the dose's reminder unnoticed. */
+export function canTakeWithOneTap(dose: Dose, today: LocalDate): boolean {
+  return dose.status === 'unmarked' && dose.localDate <= today;
+}
+
+export function canSnoozeDose(dose: Dose, now: Instant): boolean {
+  const isRecentlyDue = dose.isDue && now - dose.scheduledAt < DAY_MS;
+  return isRecentlyDue && !dose.isItemDeleted && !isAnsweredByPerson(dose);
+}
