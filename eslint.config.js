@@ -79,12 +79,22 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-floating-promises': [
+        'error',
+        {
+          allowForKnownSafeCalls: [
+            { from: 'package', package: 'node:test', name: ['describe', 'it'] },
+          ],
+        },
+      ],
+      // Playwright requires a destructuring pattern as a fixture's first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {
     files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    // The picker is a component, and is built from the shared ones.
+    ignores: [...TEST_FILES, 'src/platform/expo/picker/**'],
     rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
   },
   {
@@ -98,6 +108,10 @@ module.exports = defineConfig([
           message:
             'Import from lucide-react-native/icons/<name>: the barrel adds every icon to the bundle.',
         },
+        ...['zod', 'zod/mini'].map((name) => ({
+          name,
+          message: 'Import from zod/v3: this entry point adds about 700 KB to the bundle.',
+        })),
       ],
     },
   },
@@ -106,22 +120,12 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     plugins: { i18next },
     rules: {
-      'i18next/no-literal-string': [
+      'i18next/no-literal-string': 'error',
+      'no-restricted-syntax': [
         'error',
         {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              'aria-label',
-              'accessibilityHint',
-              'label',
-              '.+Label',
-              'title',
-              'message',
-              'placeholder',
-            ],
-          },
-          callees: { exclude: ['.*'] },
+          selector: `JSXAttribute[name.name=/(label|title|message|placeholder|hint)$/i] > Literal[value=/[a-z]/i]`,
+          message: 'Text that users see or hear comes from i18n.',
         },
       ],
     },
