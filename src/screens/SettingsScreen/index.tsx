@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { usePlatform } from '../../hooks/useAppStore';
 import type { TabScreenProps } from '../../navigation/routes';
+import { AccountSection } from './components/AccountSection';
 import { AppearanceSection } from './components/AppearanceSection';
 import { ReminderSection } from './components/ReminderSection';
 
@@ -22,6 +23,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
   return (
     <Screen header={<TabHeader title={t('settings.title')} />}>
       <PanelScrollView>
+        <AccountSection />
         <ReminderSection />
         <AppearanceSection />
         <ListGroup title={t('settings.data.title')}>
