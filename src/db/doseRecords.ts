@@ -72,6 +72,43 @@ export function countDueRecordsByDate(
   );
 }
 
+/** Items without a record in the range are omitted. */
+export function countRecordsByItem(
+  database: Database,
+  { from, to }: DateRange,
+): { itemId: string; recordCount: number }[] {
+  return database.getAllSync(
+    `SELECT itemId, count(*) AS recordCount FROM dose_records
+     WHERE localDate BETWEEN ? AND ? GROUP BY itemId`,
+    [from, to],
+  );
+}
+
+/** Returns the first day of each month that has a record in the range, in order. */
+export function selectRecordMonths(database: Database, { from, to }: DateRange): LocalDate[] {
+  return database
+    .getAllSync<{ month: string }>(
+      `SELECT DISTINCT substr(localDate, 1, 7) AS month FROM dose_records
+       WHERE localDate BETWEEN ? AND ? ORDER BY month`,
+      [from, to],
+    )
+    .map(({ month }) => `${month}-01`);
+}
+
+/** Ordered by date, time of day and the user's item order. */
+export function selectItemRecordsInRange(
+  database: Database,
+  { from, to }: DateRange,
+  itemIds: readonly string[],
+): DoseRecord[] {
+  return selectRecords(
+    database,
+    `localDate BETWEEN ? AND ? AND itemId IN (SELECT value FROM json_each(?))
+     ORDER BY localDate, timeOfDay, (SELECT sortIndex FROM items WHERE items.id = itemId)`,
+    [from, to, JSON.stringify(itemIds)],
+  );
+}
+
 export function insertRecords(database: Database, records: readonly DoseRecord[]): void {
   insertRows(database, 'dose_records', records);
 }
