@@ -1,1 +1,33 @@
-export const exportScreen = {} as const;
+export const exportScreen = {
+  title: 'Export',
+  format: {
+    title: 'Format',
+    pdf: { title: 'PDF', description: 'A report to print or show a doctor', share: 'Share PDF' },
+    excel: {
+      title: 'Excel',
+      description: 'One row a dose, to sort and filter',
+      share: 'Share Excel file',
+    },
+  },
+  dates: { title: 'Dates', presets: 'Recent days', from: 'From', to: 'To' },
+  items: {
+    title: 'Items',
+    selectAll: 'Select all',
+    clear: 'Clear',
+    clearLabel: 'Clear selected items',
+    byCategory: 'Select by category',
+  },
+  recordCount_zero: 'No records',
+  recordCount_one: '{{formattedCount}} record',
+  recordCount_other: '{{formattedCount}} records',
+  itemCount_one: '{{count}} item',
+  itemCount_other: '{{count}} items',
+  nothingToExport: 'Nothing to export',
+  chooseItems: 'Select an item, or try other dates.',
+  chooseDates: 'No records on these dates. Try more days or other items.',
+  noItems: 'Add an item, and its doses can be shared from here as a PDF or an Excel file.',
+  addItem: 'Add item',
+  tooLarge: 'One file holds up to {{limit}}. Choose fewer days.',
+  preparing: 'Preparing your file…',
+  failed: 'The file couldn’t be shared. Check that the phone has free storage, then try again.',
+} as const;

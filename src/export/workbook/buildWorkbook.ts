@@ -1,0 +1,37 @@
+import type { Formatter } from '../../i18n/formatter';
+import { i18n } from '../../i18n/i18n';
+import type { BatchListener, Report } from '../report';
+import { createDoseColumns } from './doseColumns';
+import { createItemColumns } from './itemColumns';
+import { addSheet } from './sheet';
+
+/** The fastest level that compresses. The zip library is plain JavaScript. */
+const COMPRESSION_LEVEL = 1;
+
+/** Builds an .xlsx file with one sheet of items and one of dose records. */
+export async function buildWorkbook(
+  report: Report,
+  formatter: Formatter,
+  onBatch: BatchListener,
+): Promise<Uint8Array> {
+  const { t } = i18n;
+  // The default build replaces the global `Promise`. Loading on demand keeps it out of start-up.
+  const { Workbook } = await import('exceljs/dist/exceljs.bare.min.js');
+  const workbook = new Workbook();
+  workbook.creator = t('common.appName');
+  workbook.title = t('report.title');
+  workbook.description = t('common.disclaimer');
+
+  const appendItems = addSheet(workbook, t('report.items'), createItemColumns(report, formatter));
+  const appendDoses = addSheet(workbook, t('report.doses'), createDoseColumns(report, formatter));
+  appendItems(report.items);
+  for (const { records } of report.months) {
+    appendDoses(records);
+    await onBatch(records.length);
+  }
+
+  const buffer = await workbook.xlsx.writeBuffer({
+    zip: { compression: 'DEFLATE', compressionOptions: { level: COMPRESSION_LEVEL } },
+  });
+  return new Uint8Array(buffer);
+}
