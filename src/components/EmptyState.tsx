@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, spacing, type Tone } from '../theme';
 import { Button } from './Button';
+import { IconTile } from './IconTile';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
 
@@ -12,15 +13,30 @@ interface EmptyStateProps {
   tone?: Tone;
   title: string;
   message: string;
+  /** Replaces the illustration with a tile, for a panel that has half the screen. */
+  isCompact?: boolean;
   action?: { label: string; icon?: LucideIcon; variant?: 'primary' | 'tonal'; onPress(): void };
 }
 
 /** Centers itself in the free space of a scroll container. */
-export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  isCompact = false,
+  action,
+}: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <Illustration icon={icon} tone={tone} />
+      {isCompact ? (
+        <View style={styles.tile}>
+          <IconTile icon={icon} tone={tone} size={56} />
+        </View>
+      ) : (
+        <Illustration icon={icon} tone={tone} />
+      )}
       <View style={styles.texts}>
         <Text role="heading" variant="sheetTitle" align="center">
           {title}
@@ -42,5 +58,6 @@ const useStyles = createThemedStyles(({ isLargeText }) => ({
     paddingHorizontal: isLargeText ? 0 : spacing.xl,
     paddingVertical: spacing.lg,
   },
+  tile: { alignSelf: 'center', marginBottom: -spacing.sm },
   texts: { gap: spacing.sm },
 }));

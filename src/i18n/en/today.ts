@@ -13,11 +13,10 @@ export const today = {
   },
   nothingDue: {
     title: 'Nothing due',
-    pastMessage: 'No doses were recorded on this day.',
     noNextDose: 'No doses are planned.',
     action: 'Show next dose',
   },
-  nextDose: 'Next dose: {{name}}, {{date}} at {{time}}',
+  nextDose: 'Next dose: {{date}} at {{time}}, {{name}}',
   allDone: 'All done for today',
   lowStock: {
     title: 'Low stock',

@@ -1,3 +1,57 @@
-export function CalendarScreen(): null {
-  return null;
+import { useCallback, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { BackToTodayFab } from '../../components/BackToTodayFab';
+import { HorizontalSwipe } from '../../components/HorizontalSwipe';
+import { Panel } from '../../components/Panel';
+import { Screen } from '../../components/Screen';
+import { addMonths, getMonthRange } from '../../domain/localDate';
+import type { LocalDate } from '../../domain/time';
+import { useAppState } from '../../hooks/useAppStore';
+import { useDaySummaries } from '../../hooks/useDayDoses';
+import { usePanelContentStyle } from '../../hooks/usePanelContentStyle';
+import { Legend } from './components/Legend';
+import { MonthGrid } from './components/MonthGrid';
+import { MonthHeader } from './components/MonthHeader';
+import { SelectedDay } from './components/SelectedDay';
+
+export function CalendarScreen(): ReactElement {
+  const today = useAppState((state) => state.today);
+  // `null` follows today across midnight.
+  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const date = chosenDate ?? today;
+  const month = getMonthRange(date);
+  const days = useDaySummaries(month);
+  const isToday = date === today;
+  const panelStyle = usePanelContentStyle({ hasFab: !isToday });
+
+  const selectDate = useCallback(
+    (selectedDate: LocalDate): void => setChosenDate(selectedDate === today ? null : selectedDate),
+    [today],
+  );
+
+  function changeMonth(step: 1 | -1): void {
+    const firstDate = addMonths(month.from, step);
+    selectDate(firstDate === getMonthRange(today).from ? today : firstDate);
+  }
+
+  return (
+    <Screen
+      hasPanel={false}
+      header={<MonthHeader firstDate={month.from} days={days} onChangeMonth={changeMonth} />}
+      fab={!isToday && <BackToTodayFab onPress={() => selectDate(today)} />}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <HorizontalSwipe onSwipe={changeMonth}>
+          <MonthGrid firstDate={month.from} days={days} selectedDate={date} onSelect={selectDate} />
+        </HorizontalSwipe>
+        <Legend />
+        <Panel style={panelStyle}>
+          <SelectedDay date={date} />
+        </Panel>
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

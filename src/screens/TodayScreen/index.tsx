@@ -1,3 +1,90 @@
-export function TodayScreen(): null {
-  return null;
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackToTodayFab } from '../../components/BackToTodayFab';
+import { Button } from '../../components/Button';
+import { CategoryFilter } from '../../components/CategoryFilter';
+import { DoseList } from '../../components/DoseList';
+import { EmptyState } from '../../components/EmptyState';
+import { ExtraDoseSheet } from '../../components/ExtraDoseSheet';
+import { PanelScrollView } from '../../components/PanelScrollView';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { getDoseProgress } from '../../domain/dayDoses';
+import { isInCategory } from '../../domain/item';
+import { useAppState } from '../../hooks/useAppStore';
+import { useDayDoses } from '../../hooks/useDayDoses';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { TabScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { AllDoneBanner } from './components/AllDoneBanner';
+import { DayProgress } from './components/DayProgress';
+import { LowStockStrip } from './components/LowStockStrip';
+import { NothingDue } from './components/NothingDue';
+import { ReminderBanner } from './components/ReminderBanner';
+import { WeekStrip } from './components/WeekStrip';
+import { useSelectedDate } from './useSelectedDate';
+
+export function TodayScreen(props: TabScreenProps<'Today'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatRelativeDate } = useFormatter();
+  const today = useAppState((state) => state.today);
+  const hasItems = useAppState((state) => state.items.length > 0);
+  const hasVisibleItems = useAppState((state) =>
+    state.items.some((item) => isInCategory(item, state.categoryFilter)),
+  );
+  const [date, selectDate] = useSelectedDate(props);
+  const [isLoggingExtraDose, setIsLoggingExtraDose] = useState(false);
+
+  const doses = useDayDoses(date);
+  const progress = getDoseProgress(doses);
+  const isToday = date === today;
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={formatRelativeDate(date, today)}
+          subtitle={formatDate(date, 'weekdayLong')}
+          actions={progress.totalCount > 0 && <DayProgress {...progress} />}
+        >
+          <WeekStrip selectedDate={date} onSelect={selectDate} />
+        </TabHeader>
+      }
+      fab={!isToday && <BackToTodayFab onPress={() => selectDate(today)} />}
+    >
+      <PanelScrollView hasFab={!isToday}>
+        {hasItems && <CategoryFilter isOnPanel />}
+        <ReminderBanner />
+        <LowStockStrip />
+        {doses.length > 0 && <DoseList doses={doses} />}
+        {doses.length === 0 && hasItems && <NothingDue date={date} onSelectDate={selectDate} />}
+        {doses.length === 0 && !hasItems && (
+          <EmptyState
+            icon={PillBottle}
+            title={t('today.empty.title')}
+            message={t('today.empty.message')}
+            action={{
+              label: t('today.empty.action'),
+              icon: Plus,
+              onPress: () => props.navigation.navigate('ItemEditor'),
+            }}
+          />
+        )}
+        {isToday && progress.totalCount > 0 && progress.unmarkedCount === 0 && <AllDoneBanner />}
+        {isToday && hasVisibleItems && (
+          <Button
+            variant="text"
+            icon={Plus}
+            label={t('dose.extra.title')}
+            onPress={() => setIsLoggingExtraDose(true)}
+            style={{ marginTop: spacing.xs }}
+          />
+        )}
+      </PanelScrollView>
+      {isLoggingExtraDose && <ExtraDoseSheet onClose={() => setIsLoggingExtraDose(false)} />}
+    </Screen>
+  );
 }

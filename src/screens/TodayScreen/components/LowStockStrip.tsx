@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import type { ItemSummary } from '../../../domain/forecast';
+import { isInCategory } from '../../../domain/item';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsLargeText } from '../../../theme';
+
+/** Names the items that run out first, and counts the rest. */
+export function LowStockStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatStock } = useFormatter();
+  const maxNamedCount = useIsLargeText() ? 1 : 3;
+  const items = useAppState((state) => state.items);
+  const categoryId = useAppState((state) => state.categoryFilter);
+
+  const lowItems = items
+    .filter((item) => item.isLow && isInCategory(item, categoryId))
+    .sort((first, second) => (first.daysLeft ?? 0) - (second.daysLeft ?? 0));
+  if (lowItems.length === 0) return null;
+
+  function describeSupply({ coversCourse, daysLeft, quantity, unit }: ItemSummary): string {
+    if (coversCourse) return t('common.enoughForCourse');
+    return daysLeft === null || quantity < 0
+      ? formatStock(quantity, unit)
+      : t('common.days', { count: daysLeft });
+  }
+
+  const entries: string[] = lowItems
+    .slice(0, maxNamedCount)
+    .map((item) => t('today.lowStock.entry', { name: item.name, supply: describeSupply(item) }));
+  if (lowItems.length > maxNamedCount)
+    entries.push(t('today.lowStock.more', { count: lowItems.length - maxNamedCount }));
+
+  return (
+    <Banner
+      tone="warning"
+      icon={Package}
+      title={t('today.lowStock.title')}
+      message={entries.join(' · ')}
+      onPress={() => navigation.navigate('Restock')}
+    />
+  );
+}
