@@ -1,32 +1,32 @@
-import type { NotificationResponse } from 'expo-notifications';
+import * as Notifications from 'expo-notifications';
 
-/** The functions of expo-notifications that reach native code. */
-const NATIVE_FUNCTION_NAMES = [
-  'addNotificationResponseReceivedListener',
-  'clearLastNotificationResponse',
-  'getAllScheduledNotificationsAsync',
-  'getLastNotificationResponse',
-  'getNotificationChannelAsync',
-  'getPermissionsAsync',
-  'getPresentedNotificationsAsync',
-  'registerTaskAsync',
-  'requestPermissionsAsync',
-  'scheduleNotificationAsync',
-  'setNotificationCategoryAsync',
-  'setNotificationChannelAsync',
-  'setNotificationHandler',
-];
-
-/** A `jest.mock` factory for expo-notifications that keeps the library's own constants and enums. */
-export function createNotificationsMock(): object {
-  // jest-expo imitates Expo Go, in which the library prints a warning on import.
-  jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// jest-expo imitates Expo Go, in which expo-notifications prints a warning on import.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-notifications', () => {
+  const nativeFunctionNames = [
+    'addNotificationResponseReceivedListener',
+    'clearLastNotificationResponse',
+    'getAllScheduledNotificationsAsync',
+    'getLastNotificationResponse',
+    'getNotificationChannelAsync',
+    'getPermissionsAsync',
+    'getPresentedNotificationsAsync',
+    'registerTaskAsync',
+    'requestPermissionsAsync',
+    'scheduleNotificationAsync',
+    'setNotificationCategoryAsync',
+    'setNotificationChannelAsync',
+    'setNotificationHandler',
+  ];
   return {
     __esModule: true,
-    ...jest.requireActual<object>('expo-notifications'),
-    ...Object.fromEntries(NATIVE_FUNCTION_NAMES.map((name) => [name, jest.fn()])),
+    ...jest.requireActual('expo-notifications'),
+    ...Object.fromEntries(nativeFunctionNames.map((name) => [name, jest.fn()])),
   };
-}
+});
+
+/** expo-notifications with its native calls mocked. Import it before the module under test. */
+export const native = jest.mocked(Notifications);
 
 interface ResponseFields {
   notificationId: string;
@@ -36,7 +36,7 @@ interface ResponseFields {
 }
 
 /** A response as the listener and `getLastNotificationResponse` report it. */
-export function createNativeResponse(fields: ResponseFields): NotificationResponse {
+export function createNativeResponse(fields: ResponseFields): Notifications.NotificationResponse {
   return {
     actionIdentifier: fields.actionIdentifier,
     notification: {

@@ -1,16 +1,16 @@
 import * as BackgroundTask from 'expo-background-task';
-import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
-import { createNativeResponse, createTaskPayload } from '../../../test/support/nativeNotifications';
+import {
+  createNativeResponse,
+  createTaskPayload,
+  native,
+} from '../../../test/support/nativeNotifications';
 import type { NotificationResponse } from '../reminderScheduler';
 import { defineResponseTask, defineSyncTask } from './backgroundTasks';
 import { createReminderScheduler } from './notifications/scheduler';
 
-jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../test/support/nativeNotifications').createNotificationsMock(),
-);
 jest.mock('react-native-permissions', () => ({
   canScheduleExactAlarms: jest.fn(),
   openSettings: jest.fn(),
@@ -30,28 +30,26 @@ function runDefinedTask(data: unknown): Promise<unknown> {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.mocked(Notifications.registerTaskAsync).mockResolvedValue(null);
+  native.registerTaskAsync.mockResolvedValue(null);
 });
 
 describe('the response task', () => {
   it('is not registered on iOS', () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
     defineResponseTask(createReminderScheduler());
-    expect(Notifications.registerTaskAsync).not.toHaveBeenCalled();
+    expect(native.registerTaskAsync).not.toHaveBeenCalled();
   });
 
   it('is registered on Android under the name that it is defined with', () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     defineResponseTask(createReminderScheduler());
     const [taskName] = jest.mocked(TaskManager.defineTask).mock.lastCall!;
-    expect(Notifications.registerTaskAsync).toHaveBeenCalledWith(taskName);
+    expect(native.registerTaskAsync).toHaveBeenCalledWith(taskName);
   });
 
   it('gives a press the responseId that the last response gives it', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
-    jest
-      .mocked(Notifications.getLastNotificationResponse)
-      .mockReturnValue(createNativeResponse(PRESS));
+    native.getLastNotificationResponse.mockReturnValue(createNativeResponse(PRESS));
     const responses: NotificationResponse[] = [];
     const scheduler = createReminderScheduler();
     scheduler.onAction(async (response) => void responses.push(response));

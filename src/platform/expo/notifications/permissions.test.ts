@@ -1,21 +1,17 @@
 import * as Linking from 'expo-linking';
-import * as Notifications from 'expo-notifications';
+import type * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
 
+import { native } from '../../../../test/support/nativeNotifications';
 import { getPermissions, openSystemSetting } from './permissions';
 
-jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../../test/support/nativeNotifications').createNotificationsMock(),
-);
 jest.mock('react-native-permissions', () => ({
   canScheduleExactAlarms: jest.fn(),
   openSettings: jest.fn(),
 }));
 jest.mock('expo-linking', () => ({ sendIntent: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.dosekeep' } } }));
-
-const native = jest.mocked(Notifications);
 
 function setPermission(status: string, granted: boolean, canAskAgain: boolean): void {
   native.getPermissionsAsync.mockResolvedValue({
@@ -54,8 +50,8 @@ it('reports no channel or exact-alarm state on iOS', async () => {
 });
 
 it.each([
-  [Notifications.AndroidImportance.NONE, false],
-  [Notifications.AndroidImportance.HIGH, true],
+  [native.AndroidImportance.NONE, false],
+  [native.AndroidImportance.HIGH, true],
 ])('reads channel importance %i as enabled: %s', async (importance, expected) => {
   setAndroidApiLevel(34);
   native.getNotificationChannelAsync.mockResolvedValue({

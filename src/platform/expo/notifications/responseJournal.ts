@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const JOURNAL_DIRECTORY_NAME = 'notification-responses';
 

@@ -1,19 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import * as Notifications from 'expo-notifications';
+import type * as Notifications from 'expo-notifications';
 
-import { createNativeResponse } from '../../../../test/support/nativeNotifications';
+import { createNativeResponse, native } from '../../../../test/support/nativeNotifications';
 import type { NotificationResponse } from '../../reminderScheduler';
 import { createReminderScheduler, type ExpoReminderScheduler } from './scheduler';
 
-jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../../test/support/nativeNotifications').createNotificationsMock(),
-);
 jest.mock('react-native-permissions', () => ({
   canScheduleExactAlarms: jest.fn(),
   openSettings: jest.fn(),
 }));
 
-const native = jest.mocked(Notifications);
 const journalDirectory = new Directory(Paths.document, 'notification-responses');
 const handler = jest.fn<Promise<void>, [NotificationResponse]>();
 
@@ -71,7 +67,7 @@ describe('the listener', () => {
     ['taken', 'taken'],
     ['skip', 'skip'],
     ['snooze', 'snooze'],
-    [Notifications.DEFAULT_ACTION_IDENTIFIER, 'open'],
+    [native.DEFAULT_ACTION_IDENTIFIER, 'open'],
   ])('reports %s as %s', async (actionIdentifier, action) => {
     await emitResponse({ actionIdentifier });
     expect(listHandled()).toMatchObject([{ notificationId: 'dose-1', action, respondedAt: NOW }]);
@@ -111,7 +107,7 @@ describe('deliverStoredResponses', () => {
   it('delivers the tap that started the app', async () => {
     lastResponse = createNativeResponse({
       ...PRESS,
-      actionIdentifier: Notifications.DEFAULT_ACTION_IDENTIFIER,
+      actionIdentifier: native.DEFAULT_ACTION_IDENTIFIER,
     });
     await scheduler.deliverStoredResponses();
     expect(listHandled()).toMatchObject([{ notificationId: 'dose-1', action: 'open' }]);

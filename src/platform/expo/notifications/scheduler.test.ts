@@ -1,19 +1,14 @@
-import * as Notifications from 'expo-notifications';
+import type * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { createNativeResponse } from '../../../../test/support/nativeNotifications';
+import { createNativeResponse, native } from '../../../../test/support/nativeNotifications';
 import type { ScheduledNotification } from '../../reminderScheduler';
 import { createReminderScheduler } from './scheduler';
 
-jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../../test/support/nativeNotifications').createNotificationsMock(),
-);
 jest.mock('react-native-permissions', () => ({
   canScheduleExactAlarms: jest.fn(),
   openSettings: jest.fn(),
 }));
-
-const native = jest.mocked(Notifications);
 
 const REMINDER: ScheduledNotification = {
   id: 'schedule-1/2027-01-14',
@@ -109,8 +104,8 @@ describe('on Android', () => {
     });
     await createReminderScheduler().requestPermission();
     expect(channelsAtRequest).toMatchObject([
-      ['dose', { name: 'Dose reminders', importance: Notifications.AndroidImportance.HIGH }],
-      ['stock', { name: 'Refill alerts', importance: Notifications.AndroidImportance.DEFAULT }],
+      ['dose', { name: 'Dose reminders', importance: native.AndroidImportance.HIGH }],
+      ['stock', { name: 'Refill alerts', importance: native.AndroidImportance.DEFAULT }],
     ]);
   });
 });
