@@ -125,11 +125,13 @@ CREATE TABLE settings (
 
 CREATE TABLE backup_meta (
   id INTEGER PRIMARY KEY CHECK (id = 1),
-  accountUserId TEXT NOT NULL,
-  accountEmail TEXT NOT NULL,
+  userId TEXT NOT NULL,
+  email TEXT NOT NULL,
+  isExpired INTEGER NOT NULL CHECK (isExpired IN (0, 1)),
   lastBackupAt INTEGER,
   lastBackupSize INTEGER,
-  etag TEXT
+  etag TEXT,
+  unconfirmedUploads TEXT NOT NULL CHECK (json_valid(unconfirmedUploads))
 ) STRICT;
 `;
 
