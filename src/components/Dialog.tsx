@@ -13,8 +13,9 @@ import { Text } from './Text';
 interface DialogProps {
   title: string;
   message: string;
-  confirmLabel: string;
-  onConfirm(): void;
+  /** Without these two the dialog reports running work, which a tap on the backdrop does not cancel. */
+  confirmLabel?: string;
+  onConfirm?(): void;
   /** Called by the cancel button, the backdrop and Android's back button. */
   onCancel(): void;
   cancelLabel?: string;
@@ -41,7 +42,7 @@ export function Dialog({
   useAnnouncement(title);
   return (
     <Overlay onRequestClose={onCancel}>
-      <Scrim onPress={onCancel} />
+      <Scrim onPress={() => onConfirm && onCancel()} />
       <SafeAreaView style={styles.container}>
         <View
           role="alertdialog"
@@ -56,12 +57,14 @@ export function Dialog({
             <Text color="secondary" style={styles.message}>
               {message}
             </Text>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              isLoading={isLoading}
-              onPress={onConfirm}
-            />
+            {confirmLabel && onConfirm && (
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'primary'}
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+            )}
             {children}
             <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onCancel} />
           </ScrollView>
