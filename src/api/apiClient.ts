@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { BackupMetadata } from '../domain/account';
 import { hasFailureReason } from '../domain/requestError';
@@ -24,21 +24,24 @@ export interface ApiClient {
   searchDrugs(query: string, signal?: AbortSignal): Promise<Schemas['Drug'][]>;
 }
 
-const versionAndTime = { schemaVersion: z.int(), createdAt: z.iso.datetime({ offset: true }) };
+const versionAndTime = {
+  schemaVersion: z.number().int(),
+  createdAt: z.string().datetime({ offset: true }),
+};
 
-const sessionSchema: z.ZodMiniType<Schemas['Session']> = z.object({
+const sessionSchema: z.ZodType<Schemas['Session']> = z.object({
   token: z.string(),
   userId: z.string(),
 });
-const metadataSchema: z.ZodMiniType<Schemas['BackupMetadata']> = z.object({
+const metadataSchema: z.ZodType<Schemas['BackupMetadata']> = z.object({
   ...versionAndTime,
-  sizeBytes: z.int(),
+  sizeBytes: z.number().int(),
 });
-const snapshotSchema: z.ZodMiniType<Snapshot> = z.object({
+const snapshotSchema: z.ZodType<Snapshot> = z.object({
   ...versionAndTime,
   data: z.record(z.string(), z.unknown()),
 });
-const drugsSchema: z.ZodMiniType<Schemas['Drug'][]> = z.array(z.object({ name: z.string() }));
+const drugsSchema: z.ZodType<Schemas['Drug'][]> = z.array(z.object({ name: z.string() }));
 
 export function createApiClient(config: ApiConfig): ApiClient {
   function get(path: ApiRequest['path'], options: Partial<ApiRequest>): Promise<TextResponse> {

@@ -1,5 +1,5 @@
 import type { AxiosResponse } from 'axios';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { RequestError, type FailureReason } from '../domain/requestError';
 import type { components } from './schema.generated';
@@ -54,7 +54,7 @@ export function createResponseError({ status, data, headers }: TextResponse): Re
 }
 
 /** The server sends only whole JSON of the declared shape, so anything else is a network fault. */
-export function parseBody<Body>(response: TextResponse, schema: z.ZodMiniType<Body>): Body {
+export function parseBody<Body>(response: TextResponse, schema: z.ZodType<Body>): Body {
   const result = schema.safeParse(parseJson(response.data));
   if (!result.success) {
     throw new RequestError('noConnection', `Response to ${response.config.url} is not an API body`);

@@ -34,6 +34,11 @@ export interface TransferOptions {
   onProgress?(progress: TransferProgress): void;
 }
 
+/** True if this phone made or restored `backup`. */
+export function isOwnBackup(link: AccountLink, backup: BackupMetadata): boolean {
+  return backup.etag === link.etag || link.unconfirmedUploads.includes(backup.createdAt);
+}
+
 /** Also removes the zero-width characters that pasted text can carry. */
 export function normalizeEmail(text: string): string {
   return text

@@ -3,19 +3,17 @@ import { common } from './common';
 
 export const account = {
   title: 'Account and backup',
-  dateAndTime: '{{date}}, {{time}}',
-  dateAndSize: '{{date}} · {{size}}',
-  kilobytes: '{{size}} KB',
-  megabytes: '{{size}} MB',
+  backupSummary: '{{date}}, {{time}} · {{size}}',
+  kilobytes: '{{size}}\u00a0KB',
+  megabytes: '{{size}}\u00a0MB',
   minutes_one: '{{count}} minute',
   minutes_other: '{{count}} minutes',
   hours_one: '{{count}} hour',
   hours_other: '{{count}} hours',
   backUpNow: 'Back up now',
   restore: 'Restore',
-  backedUp: 'Backup complete',
-  restored: 'Your backup has been restored',
-  lastBackup: 'Last backup',
+  complete: { backup: 'Backup complete', restore: 'Your backup has been restored' },
+  lastBackup: 'Last backup: {{summary}}',
   neverBackedUp: 'Not backed up from this phone yet',
   unlinked: {
     title: 'Keep a copy of your data',
@@ -48,6 +46,8 @@ export const account = {
     emailTitle: 'What’s your email?',
     emailMessage:
       'We’ll send you a code, so there is no password to remember. To restore a backup, use the same address as before.',
+    expiredMessage:
+      'For your safety, we need to check your email again. Everything on this phone is still here.',
     emailLabel: 'Email address',
     emailHint: 'Nothing is uploaded until you choose Back up now.',
     sendCode: 'Send code',
@@ -70,19 +70,19 @@ export const account = {
   restoreDialog: {
     title: 'Restore this backup?',
     message:
-      'Backup made: {{date}}.\n\nIt replaces all the items, doses and categories on this phone. This can’t be undone.',
+      'Backup made: {{summary}}\n\nIt replaces all the items, doses and categories on this phone. This can’t be undone.',
     confirm: 'Replace this phone’s data',
   },
   conflictDialog: {
     title: 'Your account has a different backup',
     message:
-      'Backup made: {{date}}.\n\nRestore it to this phone, or replace it for good with what is on this phone now.',
+      'Backup made: {{summary}}\n\nRestore it to this phone, or replace it for good with what is on this phone now.',
     replace: 'Replace backup',
   },
   progress: {
     backup: 'Backing up',
     restore: 'Restoring',
-    keepOpen: 'Keep Dosekeep open until this is done.',
+    message: 'Keep Dosekeep open until this is done.',
     stage: {
       connecting: 'Connecting…',
       preparing: 'Gathering your data…',
