@@ -37,7 +37,7 @@ export interface ItemSummary extends ItemWithRelations {
 
 /** Yields the item's doses that may still use stock: today's unmarked ones and all later ones. */
 export function* generateRemainingOccurrences(
-  item: ItemWithRelations,
+  item: Pick<ItemWithRelations, 'pausedAt' | 'schedules'>,
   to: LocalDate | null,
   { clock, today, records }: ForecastBasis,
 ): Generator<Occurrence, void> {
@@ -51,7 +51,10 @@ export function* generateRemainingOccurrences(
   }
 }
 
-export function forecastStock(item: ItemWithRelations, basis: ForecastBasis): StockForecast {
+export function forecastStock(
+  item: Pick<ItemWithRelations, 'quantity' | 'pausedAt' | 'schedules'>,
+  basis: ForecastBasis,
+): StockForecast {
   const horizon = addDays(basis.today, FORECAST_YEARS * 366);
   let stock = item.quantity;
   let lastCoveredDate: LocalDate | null = null;

@@ -27,7 +27,9 @@ export function parseOccurrenceId(id: string): OccurrenceKey | null {
 }
 
 /** A paused item has no occurrences. */
-export function getRunningSchedules(item: ItemWithRelations): Schedule[] {
+export function getRunningSchedules(
+  item: Pick<ItemWithRelations, 'pausedAt' | 'schedules'>,
+): Schedule[] {
   return item.pausedAt === null ? item.schedules : [];
 }
 
