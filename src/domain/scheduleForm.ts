@@ -13,6 +13,7 @@ import {
 } from './schedule';
 import type { LocalDate, TimeOfDay, Weekday } from './time';
 
+export const DAY_PERIODS = Object.keys(TIME_PRESETS) as DayPeriod[];
 export const PATTERN_TYPES = ['daily', 'weekdays', 'interval', 'monthly', 'cycle'] as const;
 
 /** Holds the inputs of every pattern, so that changing `type` loses nothing. */
@@ -101,8 +102,7 @@ export function toScheduleValues(
 
 /** Returns the preset at exactly `timeOfDay`, or `null`. */
 export function findTimePreset(timeOfDay: TimeOfDay): DayPeriod | null {
-  const periods = Object.keys(TIME_PRESETS) as DayPeriod[];
-  return periods.find((period) => TIME_PRESETS[period] === timeOfDay) ?? null;
+  return DAY_PERIODS.find((period) => TIME_PRESETS[period] === timeOfDay) ?? null;
 }
 
 /** A new row repeats the amount, pattern and dates of `previous`, unless that row has ended. */

@@ -1,1 +1,25 @@
-export const restock = {} as const;
+export const restock = {
+  title: 'Restock',
+  period: 'Enough for',
+  customDate: 'A date',
+  untilDate: 'Enough until',
+  summary_one: '{{count}} item to buy to last until {{date}}',
+  summary_other: '{{count}} items to buy to last until {{date}}',
+  uncategorized: 'No category',
+  buy: 'Buy {{quantity}}',
+  runningLow: 'Running low',
+  enoughUntilDate: 'Enough for these days',
+  refill: 'Refill',
+  refillItem: 'Refill {{name}}',
+  share: 'Share list',
+  shareFailed: 'The list couldn’t be shared. Please try again.',
+  list: {
+    title: 'To buy, to last until {{date}}',
+    line: '• {{name}}: {{amount}}',
+  },
+  empty: { title: 'Nothing to buy', message: 'You have enough of everything until {{date}}.' },
+  noItems: {
+    title: 'Nothing to restock yet',
+    message: 'Once you add an item, this list works out how much of it to buy.',
+  },
+} as const;

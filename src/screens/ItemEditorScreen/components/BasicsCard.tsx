@@ -1,0 +1,91 @@
+import Search from 'lucide-react-native/icons/search';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ItemTile } from '../../../components/ItemTile';
+import { NameLookupSheet } from '../../../components/NameLookupSheet';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SelectField } from '../../../components/SelectField';
+import { ITEM_KINDS, UNITS } from '../../../domain/item';
+import { spacing, useIsLargeText } from '../../../theme';
+import { useItemField } from '../itemFormContext';
+import { FieldRow } from './FieldRow';
+import { FormTextField } from './FormTextField';
+
+export function BasicsCard({ needsRecount }: { needsRecount: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const name = useItemField('name');
+  const kind = useItemField('kind');
+  const unit = useItemField('unit');
+  const color = useItemField('color');
+  const quantityInput = useRef<TextInput>(null);
+  const [isLookupOpen, setIsLookupOpen] = useState(false);
+
+  const lookupButton = (
+    <Button
+      variant="text"
+      icon={Search}
+      label={t('itemEditor.lookUpName')}
+      onPress={() => setIsLookupOpen(true)}
+      style={styles.lookupButton}
+    />
+  );
+
+  return (
+    <Card>
+      <FormTextField
+        name="name"
+        label={t('itemEditor.name')}
+        placeholder={t('itemEditor.namePlaceholder')}
+        autoCapitalize="sentences"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => quantityInput.current?.focus()}
+        trailing={!isLargeText && lookupButton}
+      />
+      {isLargeText && lookupButton}
+      <SegmentedControl
+        label={t('itemEditor.kind')}
+        options={ITEM_KINDS.map((value) => ({ value, label: t(`common.kind.${value}`) }))}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      <FieldRow>
+        <FormTextField
+          ref={quantityInput}
+          name="quantity"
+          label={t('itemEditor.quantity')}
+          hint={needsRecount ? t('itemEditor.recountHint') : undefined}
+          inputMode="decimal"
+          selectTextOnFocus
+        />
+        <SelectField
+          label={t('itemEditor.unit')}
+          options={UNITS.map((value) => ({
+            value,
+            label: t(`itemEditor.unitName.${value}`),
+            leading: <ItemTile unit={value} color={color.value} size={36} />,
+          }))}
+          value={unit.value}
+          onChange={unit.onChange}
+        />
+      </FieldRow>
+      {isLookupOpen && (
+        <NameLookupSheet
+          initialQuery={name.value}
+          onSelect={name.onChange}
+          onClose={() => setIsLookupOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  lookupButton: { gap: spacing.xs, paddingLeft: 0, paddingRight: spacing.md },
+});
