@@ -21,6 +21,9 @@ const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const TEST_DATABASE_URL =
   process.env.TEST_DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
 
+/** Allows for compiling the server with an empty build cache. */
+export const BACKEND_TIMEOUT_MS = 300_000;
+
 export interface Backend {
   apiUrl: string;
   /** The code in the newest email to `emailAddress`. Call it after the server has answered the request. */

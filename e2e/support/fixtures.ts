@@ -1,10 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
-import { startBackend, type Backend } from './backend';
+import { BACKEND_TIMEOUT_MS, startBackend, type Backend } from './backend';
 import { collectConsoleProblems } from './consoleProblems';
 import { openPreview, type PreviewDriver } from './previewDriver';
-
-const BACKEND_TIMEOUT_MS = 300_000;
 
 interface TestFixtures {
   /** Must be empty when the test ends. A test that expects a message removes it. */

@@ -4,12 +4,14 @@ import { addDays, listDates } from '../../src/domain/localDate';
 import { parseNotificationId } from '../../src/domain/notificationId';
 import { toInstant } from '../../src/domain/timeZone';
 import { startHeadlessApp, type HeadlessApp } from '../support/headlessApp';
-import { operationSequence, OPERATIONS_START_TIME, runOperations } from '../support/operations';
+import {
+  operationSequence,
+  OPERATIONS_START_TIME,
+  PROPERTY_OPTIONS,
+  runOperations,
+} from '../support/operations';
 
-const SEED = Number(process.env.PROPERTY_SEED ?? 20270110);
-const RUN_COUNT = Number(process.env.PROPERTY_RUNS ?? 25);
-
-jest.setTimeout(RUN_COUNT * 5000);
+jest.setTimeout(PROPERTY_OPTIONS.numRuns * 5000);
 
 /** Calls `assertion` after each operation of many random sequences. */
 function assertInvariant(assertion: (app: HeadlessApp) => unknown) {
@@ -18,7 +20,7 @@ function assertInvariant(assertion: (app: HeadlessApp) => unknown) {
       const app = await startHeadlessApp({ localTime: OPERATIONS_START_TIME });
       await runOperations(app, operations, () => assertion(app));
     }),
-    { seed: SEED, numRuns: RUN_COUNT },
+    PROPERTY_OPTIONS,
   );
 }
 

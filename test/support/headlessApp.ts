@@ -21,11 +21,10 @@ import { createItemDraft, toItemDraft } from './drafts';
 
 /** The real store, services and SQL on the test platform, without screens. Async methods await the reminder sync. */
 export class HeadlessApp {
-  private store;
-
-  constructor(readonly platform: TestPlatform) {
-    this.store = createAppStore(platform);
-  }
+  constructor(
+    readonly platform: TestPlatform,
+    private store = createAppStore(platform),
+  ) {}
 
   get actions(): AppActions {
     return this.store.actions;

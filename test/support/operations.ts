@@ -18,6 +18,11 @@ export interface Operation {
 /** Two days before the daylight-saving change in the US, and 16 before Europe's. */
 export const OPERATIONS_START_TIME = '2027-03-12 07:00';
 
+export const PROPERTY_OPTIONS = {
+  seed: Number(process.env.PROPERTY_SEED ?? 20270110),
+  numRuns: Number(process.env.PROPERTY_RUNS ?? 25),
+};
+
 const TIME_ZONES = [
   'Europe/London',
   'America/New_York',
