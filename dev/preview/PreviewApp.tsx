@@ -1,8 +1,19 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { App } from '../../src/App';
-import { createAppStore } from '../../src/store/appStore';
+import { createAppStore, type AppStore } from '../../src/store/appStore';
 import { startPreview } from './startPreview';
+
+/** The stand-ins answer without I/O, so start-up is over one timer after the state has loaded. */
+function waitUntilStarted({ state }: AppStore): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = state.subscribe(({ status }) => {
+      if (status === 'loading') return;
+      unsubscribe();
+      setTimeout(resolve);
+    });
+  });
+}
 
 export function PreviewApp(): ReactElement | null {
   const [app, setApp] = useState<ReactElement | null>(null);
@@ -11,7 +22,9 @@ export function PreviewApp(): ReactElement | null {
     // Fast Refresh runs effects again, and the simulated phone must start only once.
     if (window.preview) return;
     void startPreview((platform) => {
-      setApp(<App key={platform.createId()} store={createAppStore(platform)} />);
+      const store = createAppStore(platform);
+      setApp(<App key={platform.createId()} store={store} />);
+      return waitUntilStarted(store);
     }).then((controls) => {
       window.preview = controls;
     });

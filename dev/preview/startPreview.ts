@@ -31,16 +31,16 @@ const FRESH_INSTALL = { scheduler: FRESH_SCHEDULER_STATE, token: null, databaseB
 
 /** Calls `launchApp` now and again on every restart, each time with a new platform. */
 export async function startPreview(
-  launchApp: (platform: Platform) => void,
+  launchApp: (platform: Platform) => Promise<void>,
 ): Promise<PreviewControls> {
   const [savedState] = await Promise.all([loadDeviceState(), loadFonts(FONTS)]);
   let device: Device = await startDevice(savedState);
-  launchApp(device);
+  await launchApp(device);
 
   async function restart(update: Partial<DeviceState>): Promise<void> {
     device.stop();
     device = await startDevice({ ...device.exportState(), ...update });
-    launchApp(device);
+    await launchApp(device);
   }
 
   function getOffsetMs(localTime: LocalTimeText): number {

@@ -23,6 +23,8 @@ export async function openPreview(page: Page): Promise<PreviewDriver> {
 
   const devToolsSession = await page.context().newCDPSession(page);
   await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+  // Cuts a running preview's hot reloading off, so that saving a file does not disturb the test.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await page.goto('/');
   await waitForControls();
 
