@@ -32,11 +32,10 @@ linters:
 
 formatters:
   enable:
+    - gci
     - gofumpt
-    - goimports
   settings:
     gofumpt:
       module-path: dosekeep/server
-    goimports:
-      local-prefixes:
-        - dosekeep/server
+    gci:
+      sections: [standard, default, localmodule]

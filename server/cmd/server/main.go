@@ -11,6 +11,8 @@ import (
 	"syscall"
 	"time"
 
+	"github.com/caarlos0/env/v11"
+
 	"dosekeep/server/internal/auth"
 	"dosekeep/server/internal/backup"
 	"dosekeep/server/internal/config"
@@ -18,8 +20,6 @@ import (
 	"dosekeep/server/internal/httpapi"
 	"dosekeep/server/internal/postgres"
 	"dosekeep/server/internal/smtp"
-
-	"github.com/caarlos0/env/v11"
 )
 
 const (

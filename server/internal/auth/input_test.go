@@ -10,7 +10,7 @@ import (
 
 func TestNormalizeEmailAcceptsTypedAndPastedInput(t *testing.T) {
 	for input, expected := range map[string]string{
-		" Ada@Example.COM ":           "ada@example.com",
+		"\u00a0Ada@Example.COM\t":     "ada@example.com",
 		"\u202aada@example.com\u202c": "ada@example.com",
 		"o'brien+meds@mail.example":   "o'brien+meds@mail.example",
 	} {

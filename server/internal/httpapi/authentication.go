@@ -5,9 +5,9 @@ import (
 	"net/http"
 	"strings"
 
-	"dosekeep/server/internal/auth"
-
 	"github.com/google/uuid"
+
+	"dosekeep/server/internal/auth"
 )
 
 // publicPaths need no token. Every other path does, so that a new route is secured by default.

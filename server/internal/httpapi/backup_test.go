@@ -8,11 +8,11 @@ import (
 	"strings"
 	"testing"
 
-	"dosekeep/server/api"
-	"dosekeep/server/internal/testsupport"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"dosekeep/server/api"
+	"dosekeep/server/internal/testsupport"
 )
 
 func TestBackupIsReturnedByteForByte(t *testing.T) {

@@ -4,12 +4,12 @@ import (
 	"net/http"
 	"testing"
 
-	"dosekeep/server/api"
-
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/go-chi/chi/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"dosekeep/server/api"
 )
 
 type operation struct {

@@ -12,6 +12,10 @@ import (
 	"testing"
 	"time"
 
+	"github.com/go-chi/chi/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"dosekeep/server/api"
 	"dosekeep/server/internal/auth"
 	"dosekeep/server/internal/backup"
@@ -21,10 +25,6 @@ import (
 	"dosekeep/server/internal/postgres"
 	"dosekeep/server/internal/smtp"
 	"dosekeep/server/internal/testsupport"
-
-	"github.com/go-chi/chi/v5"
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 const (

@@ -8,11 +8,11 @@ import (
 	"runtime/debug"
 	"time"
 
-	"dosekeep/server/api"
-
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/google/uuid"
+
+	"dosekeep/server/api"
 )
 
 const requestIDHeader = "X-Request-Id"

@@ -5,11 +5,11 @@ import (
 	"strings"
 	"time"
 
-	"dosekeep/server/internal/auth"
-	"dosekeep/server/internal/config"
-
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/go-chi/httprate"
+
+	"dosekeep/server/internal/auth"
+	"dosekeep/server/internal/config"
 )
 
 // resolveClientIP reads X-Forwarded-For only from trustedProxies.

@@ -13,6 +13,8 @@ import (
 
 const (
 	maxJSONBodyBytes = 4 << 10
+	// maxUploadBodyBytes exceeds the snapshot limit, so that an oversized body can be discarded whole.
+	maxUploadBodyBytes = 2 * backup.MaxSizeBytes
 	// requestTimeout is below the app's 15 seconds, so that the app receives the error.
 	requestTimeout = 10 * time.Second
 	// transferTimeout bounds a backup transfer that is slow but never stalls.
@@ -54,7 +56,7 @@ func serveUpload(next http.Handler, w http.ResponseWriter, r *http.Request, stal
 	// The body may remain partly unread, so the connection cannot be reused.
 	w.Header().Set("Connection", "close")
 	r.Body = &uploadBody{
-		ReadCloser:   http.MaxBytesReader(w, r.Body, backup.MaxSizeBytes),
+		ReadCloser:   http.MaxBytesReader(w, r.Body, maxUploadBodyBytes),
 		ctx:          r.Context(),
 		controller:   controller,
 		stallTimeout: stallTimeout,

@@ -6,16 +6,16 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
+	"github.com/go-chi/cors"
+
 	"dosekeep/server/api"
 	"dosekeep/server/internal/auth"
 	"dosekeep/server/internal/backup"
 	"dosekeep/server/internal/config"
 	"dosekeep/server/internal/drug"
 	"dosekeep/server/internal/postgres"
-
-	"github.com/go-chi/chi/v5"
-	"github.com/go-chi/chi/v5/middleware"
-	"github.com/go-chi/cors"
 )
 
 const backupPath = "/backup"

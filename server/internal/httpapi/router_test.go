@@ -5,10 +5,10 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"dosekeep/server/api"
 	"dosekeep/server/internal/testsupport"
-
-	"github.com/stretchr/testify/assert"
 )
 
 const allowedOrigin = "http://localhost:8081"

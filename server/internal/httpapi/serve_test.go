@@ -8,10 +8,10 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"dosekeep/server/internal/httpapi"
 	"dosekeep/server/internal/testsupport"
-
-	"github.com/stretchr/testify/assert"
 )
 
 // observedListener reports when it is closed, which is the first step of a shutdown.

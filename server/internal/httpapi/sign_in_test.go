@@ -5,11 +5,11 @@ import (
 	"testing"
 	"time"
 
-	"dosekeep/server/api"
-	"dosekeep/server/internal/testsupport"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"dosekeep/server/api"
+	"dosekeep/server/internal/testsupport"
 )
 
 func TestAccountIsCreatedOnVerification(t *testing.T) {

@@ -10,12 +10,12 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"dosekeep/server/api"
 	"dosekeep/server/internal/backup"
 	"dosekeep/server/internal/testsupport"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 // More than the connection pool's size, which useSmallPool sets.
@@ -141,4 +141,19 @@ func TestClientThatSendsItsWholeBodyFirstStillReadsThe401(t *testing.T) {
 	connection := openBackupRequest(t, newFixture(t).Client, http.MethodPut, len(body), body)
 
 	assertError(t, readResponse(t, connection), http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+}
+
+func TestClientThatSendsItsWholeBodyFirstStillReadsThe413(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	const sizeMebibytes = 160
+	mebibyte := make([]byte, 1<<20)
+
+	connection := openBackupRequest(t, f.SignIn(f.mail, email), http.MethodPut, sizeMebibytes*len(mebibyte), "")
+	for range sizeMebibytes {
+		_, err := connection.Write(mebibyte)
+		require.NoError(t, err)
+	}
+
+	assertError(t, readResponse(t, connection), http.StatusRequestEntityTooLarge, api.ErrorCodeBackupTooLarge)
 }

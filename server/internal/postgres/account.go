@@ -5,10 +5,10 @@ import (
 	"errors"
 	"fmt"
 
-	"dosekeep/server/internal/auth"
-
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+
+	"dosekeep/server/internal/auth"
 )
 
 // FindOrCreateAccount implements auth.Store.

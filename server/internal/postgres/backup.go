@@ -7,10 +7,10 @@ import (
 	"io"
 	"time"
 
-	"dosekeep/server/internal/backup"
-
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+
+	"dosekeep/server/internal/backup"
 )
 
 // transferTimeout bounds the wait for a transfer slot plus the transaction.

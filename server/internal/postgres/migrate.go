@@ -4,13 +4,13 @@ import (
 	"errors"
 	"fmt"
 
-	"dosekeep/server/migrations"
-
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
+
+	"dosekeep/server/migrations"
 )
 
 // applyMigrations is safe to run from several instances at once: the driver takes an advisory lock.

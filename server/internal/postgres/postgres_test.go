@@ -3,11 +3,11 @@ package postgres
 import (
 	"testing"
 
-	"dosekeep/server/internal/testsupport"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
+
+	"dosekeep/server/internal/testsupport"
 )
 
 func TestInstancesCanMigrateAtTheSameTime(t *testing.T) {

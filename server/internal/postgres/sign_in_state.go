@@ -5,9 +5,9 @@ import (
 	"fmt"
 	"time"
 
-	"dosekeep/server/internal/auth"
-
 	"github.com/jackc/pgx/v5"
+
+	"dosekeep/server/internal/auth"
 )
 
 // UpdateSignInState implements auth.Store.

@@ -10,10 +10,10 @@ import (
 	texttemplate "text/template"
 	"time"
 
+	"github.com/wneessen/go-mail"
+
 	"dosekeep/server/internal/auth"
 	"dosekeep/server/internal/config"
-
-	"github.com/wneessen/go-mail"
 )
 
 // commandTimeout bounds the wait for a mail server that has stopped responding.

@@ -10,12 +10,12 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"dosekeep/server/internal/config"
 	"dosekeep/server/internal/smtp"
 	"dosekeep/server/internal/testsupport"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 const email = "ada@example.com"

@@ -10,10 +10,10 @@ import (
 	"sync"
 	"testing"
 
-	"dosekeep/server/api"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"dosekeep/server/api"
 )
 
 // httpClient leaves Accept-Encoding and decompression to the test.

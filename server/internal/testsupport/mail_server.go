@@ -8,10 +8,10 @@ import (
 	"sync"
 	"testing"
 
-	"dosekeep/server/internal/config"
-
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
+
+	"dosekeep/server/internal/config"
 )
 
 // RejectedEmail is the recipient that MailServer refuses, quoting it as real servers do.
