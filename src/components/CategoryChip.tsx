@@ -8,5 +8,5 @@ export function CategoryChip({
 }: {
   category: Pick<Category, 'name' | 'color'>;
 }): ReactElement {
-  return <Chip label={category.name} tone={category.color} numberOfLines={1} />;
+  return <Chip label={category.name} tone={category.color} />;
 }

@@ -10,16 +10,15 @@ interface ChipProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
-  numberOfLines?: number;
 }
 
 /** A read-only status label. */
-export function Chip({ label, tone = 'neutral', icon, numberOfLines }: ChipProps): ReactElement {
+export function Chip({ label, tone = 'neutral', icon }: ChipProps): ReactElement {
   const { colors, textScale } = useTheme();
   return (
     <View style={[styles.chip, { backgroundColor: colors.tones[tone].tint }]}>
       {icon && <Icon icon={icon} color={tone} size={12 * textScale} strokeWidth={2.75} />}
-      <Text variant="chip" color={tone} numberOfLines={numberOfLines} style={styles.label}>
+      <Text variant="chip" color={tone} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Dose } from '../domain/dose';
 import { useDoseChips } from '../hooks/useDoseChips';
@@ -9,7 +10,7 @@ import { WrapRow } from './WrapRow';
 export function DoseChips({ dose }: { dose: Dose }): ReactElement {
   const chips = useDoseChips(dose);
   return (
-    <WrapRow style={{ columnGap: 6 }}>
+    <WrapRow style={styles.chips}>
       {chips.map((chip) => (
         <Chip key={chip.label} {...chip} />
       ))}
@@ -19,3 +20,5 @@ export function DoseChips({ dose }: { dose: Dose }): ReactElement {
     </WrapRow>
   );
 }
+
+const styles = StyleSheet.create({ chips: { columnGap: 6, maxWidth: '100%' } });

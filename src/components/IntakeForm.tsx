@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { isIntakeInFuture, type Intake } from '../domain/doseTransition';
 import type { Unit } from '../domain/item';
 import { parseAmount, toUnits, type Hundredths } from '../domain/quantity';
-import { useAppState, usePlatform } from '../hooks/useAppStore';
+import { useAppState } from '../hooks/useAppStore';
 import { useFormatter } from '../hooks/useFormatter';
 import { useStockAfterDose } from '../hooks/useStockAfterDose';
 import { createThemedStyles, spacing } from '../theme';
@@ -32,9 +32,9 @@ export function IntakeForm({
 }: IntakeFormProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { clock } = usePlatform();
   const { formatNumber } = useFormatter();
   const describeStock = useStockAfterDose();
+  const clock = useAppState((state) => state.clock);
   const today = useAppState((state) => state.today);
   const [amountText, setAmountText] = useState(formatNumber(initialIntake.amount));
   const [at, setAt] = useState(initialIntake.at);
@@ -42,7 +42,7 @@ export function IntakeForm({
 
   const parsed = parseAmount(amountText);
   const amount = 'value' in parsed ? parsed.value : null;
-  const isInFuture = isIntakeInFuture(at, clock.read());
+  const isInFuture = isIntakeInFuture(at, clock);
 
   function submit(): void {
     setIsSubmitted(true);

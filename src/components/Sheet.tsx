@@ -3,9 +3,16 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
+import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radii, spacing, useIsLargeText } from '../theme';
+import {
+  createThemedStyles,
+  OVERLAY_TRANSITION_MS,
+  radii,
+  spacing,
+  useIsLargeText,
+} from '../theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
@@ -26,7 +33,12 @@ interface SheetProps {
 // The library's own background and handle are announced as sliders.
 function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactElement {
   const styles = useStyles();
-  return <View style={[style, styles.background]} />;
+  return (
+    <Animated.View
+      exiting={SlideOutDown.duration(OVERLAY_TRANSITION_MS)}
+      style={[style, styles.background]}
+    />
+  );
 }
 
 function SheetHandle(): ReactElement {
@@ -47,6 +59,11 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const subtitleText = subtitle ? (
+    <Text variant="detail" color="secondary">
+      {subtitle}
+    </Text>
+  ) : null;
   return (
     <Overlay onRequestClose={onClose}>
       <Scrim onPress={onClose} />
@@ -74,11 +91,7 @@ export function Sheet({
                 <Text role="heading" variant="sheetTitle">
                   {title}
                 </Text>
-                {subtitle ? (
-                  <Text variant="detail" color="secondary">
-                    {subtitle}
-                  </Text>
-                ) : null}
+                {!isLargeText && subtitleText}
               </View>
               <IconButton
                 icon={X}
@@ -88,6 +101,7 @@ export function Sheet({
                 onPress={onClose}
               />
             </View>
+            {isLargeText && subtitleText}
             {children}
           </View>
         </BottomSheetScrollView>

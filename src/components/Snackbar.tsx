@@ -38,7 +38,7 @@ function VisibleSnackbar({ content }: { content: SnackbarContent }): ReactElemen
         variant="detail"
         weight="medium"
         maxScale={1.5}
-        numberOfLines={4}
+        numberOfLines={action ? 3 : undefined}
         style={styles.message}
       >
         {message}

@@ -2,6 +2,8 @@ import type { Dose } from './dose';
 import { isAnsweredByPerson } from './doseTransition';
 import { DAY_MS, type Instant, type LocalDate, type TimeOfDay } from './time';
 
+const MIN_COLLAPSED_DOSE_COUNT = 4;
+
 export interface DoseGroup {
   timeOfDay: TimeOfDay;
   doses: Dose[];
@@ -37,6 +39,17 @@ export function getDoseProgress(doses: readonly Dose[]): DoseProgress {
 /** False for a later day, where one accidental tap would cancel the dose's reminder unnoticed. */
 export function canTakeWithOneTap(dose: Dose, today: LocalDate): boolean {
   return dose.status === 'unmarked' && dose.localDate <= today;
+}
+
+/** True for a large, fully answered group that would push a later dose that is due off the screen. */
+export function canCollapseGroup(group: DoseGroup, dayDoses: readonly Dose[]): boolean {
+  return (
+    group.doses.length >= MIN_COLLAPSED_DOSE_COUNT &&
+    group.doses.every(({ status }) => status !== 'unmarked') &&
+    dayDoses.some(
+      ({ timeOfDay, isDue, isExtra }) => timeOfDay > group.timeOfDay && isDue && !isExtra,
+    )
+  );
 }
 
 export function canSnoozeDose(dose: Dose, now: Instant): boolean {

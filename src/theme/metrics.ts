@@ -15,3 +15,5 @@ export const sizes = { touchTarget: 48, button: 52, tile: 46, fab: 56, icon: 22 
 
 /** Only floating elements have a shadow. */
 export const FLOATING_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.22)';
+
+export const OVERLAY_TRANSITION_MS = 180;

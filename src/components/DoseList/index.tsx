@@ -1,23 +1,21 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { groupDosesByTime } from '../../domain/dayDoses';
+import { canCollapseGroup, groupDosesByTime } from '../../domain/dayDoses';
 import type { Dose } from '../../domain/dose';
 import { useActions } from '../../hooks/useAppStore';
-import { createThemedStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { DoseSheet } from '../DoseSheet';
-import { DoseCard } from './DoseCard';
-import { DoseGroupHeader } from './DoseGroupHeader';
+import { DoseGroupSection } from './DoseGroupSection';
 
 interface DoseListProps {
   doses: readonly Dose[];
-  /** Joins the times with a vertical line. */
+  /** Joins the times with a vertical line, and never collapses a time. */
   isTimeline?: boolean;
 }
 
 /** One day's doses by time, with everything that edits them. */
 export function DoseList({ doses, isTimeline = false }: DoseListProps): ReactElement {
-  const styles = useStyles();
   const { hideSnackbar } = useActions();
   const [openedDose, setOpenedDose] = useState<Dose | null>(null);
 
@@ -33,14 +31,13 @@ export function DoseList({ doses, isTimeline = false }: DoseListProps): ReactEle
   return (
     <View style={styles.list}>
       {groupDosesByTime(doses).map((group) => (
-        <View key={group.timeOfDay}>
-          <DoseGroupHeader {...group} />
-          <View style={[styles.cards, isTimeline && styles.timeline]}>
-            {group.doses.map((dose) => (
-              <DoseCard key={dose.id} dose={dose} onOpen={openSheet} />
-            ))}
-          </View>
-        </View>
+        <DoseGroupSection
+          key={group.timeOfDay}
+          group={group}
+          isTimeline={isTimeline}
+          canCollapse={!isTimeline && canCollapseGroup(group, doses)}
+          onOpenDose={openSheet}
+        />
       ))}
       {openedDose && (
         <DoseSheet
@@ -53,10 +50,4 @@ export function DoseList({ doses, isTimeline = false }: DoseListProps): ReactEle
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
-  list: { marginTop: -spacing.sm },
-  cards: { gap: spacing.sm },
-  timeline: isLargeText
-    ? {}
-    : { marginLeft: 13, paddingLeft: 17, borderLeftWidth: 2, borderLeftColor: colors.divider },
-}));
+const styles = StyleSheet.create({ list: { marginTop: -spacing.sm } });

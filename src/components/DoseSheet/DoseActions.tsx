@@ -17,7 +17,7 @@ import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecordDoses } from '../../hooks/useRecordDoses';
 import { useStockAfterDose } from '../../hooks/useStockAfterDose';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, spacing, useIsLargeText } from '../../theme';
 import { ListRow } from '../ListRow';
 import { SnoozeRow } from './SnoozeRow';
 
@@ -38,6 +38,8 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
   const recordDoses = useRecordDoses();
   const canSnooze = useAppState((state) => canSnoozeDose(dose, state.clock.now));
 
+  // With large text a row has no tile, and only its chevron shows that it can be pressed.
+  const answerTrailing = useIsLargeText() ? undefined : null;
   const isTaken = dose.status === 'taken';
   const stockUnchanged = t('dose.sheet.stockUnchanged');
   const stockReturned = t('dose.sheet.stockReturned', {
@@ -60,7 +62,7 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
           icon={Check}
           title={t('dose.sheet.take')}
           description={stock === null ? undefined : describeStock(stock - dose.amount, dose.unit)}
-          trailing={null}
+          trailing={answerTrailing}
           onPress={() => answer('taken')}
         />
       )}
@@ -69,7 +71,7 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
           icon={Check}
           title={t('dose.sheet.confirm')}
           description={stockUnchanged}
-          trailing={null}
+          trailing={answerTrailing}
           onPress={() => answer('taken')}
         />
       )}
@@ -79,7 +81,7 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
           tone="skipped"
           title={t('dose.sheet.skip')}
           description={isTaken ? stockReturned : stockUnchanged}
-          trailing={null}
+          trailing={answerTrailing}
           onPress={() => answer('skip')}
         />
       )}
@@ -89,7 +91,7 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
           tone={dose.isExtra ? 'danger' : 'violet'}
           title={t(dose.isExtra ? 'dose.sheet.remove' : 'common.undo')}
           description={isTaken ? stockReturned : t('dose.sheet.unmark')}
-          trailing={null}
+          trailing={answerTrailing}
           onPress={() => answer('undo')}
         />
       )}

@@ -14,7 +14,8 @@ export const onboarding = {
   disclaimer: { title: 'Before you start', accept: 'I understand' },
   reminders: {
     title: 'Get reminded on time',
-    message: 'Dosekeep needs to send notifications to remind you. They are made on this phone.',
+    message:
+      'Allow notifications, and your reminders arrive even with the app closed and no connection.',
     allow: 'Allow reminders',
     later: 'Not now',
     privateTitle: 'Private reminders',

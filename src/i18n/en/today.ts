@@ -21,6 +21,8 @@ export const today = {
   lowStock: {
     title: 'Low stock',
     entry: '{{name}}: {{supply}}',
+    items_one: '{{count}} item',
+    items_other: '{{count}} items',
     more: '{{count}} more',
   },
   reminders: {

@@ -22,8 +22,9 @@ export function CalendarScreen(): ReactElement {
   const date = chosenDate ?? today;
   const month = getMonthRange(date);
   const days = useDaySummaries(month);
-  const isToday = date === today;
-  const panelStyle = usePanelContentStyle({ hasFab: !isToday });
+  const currentMonthStart = getMonthRange(today).from;
+  const isCurrentMonth = month.from === currentMonthStart;
+  const panelStyle = usePanelContentStyle({ hasFab: !isCurrentMonth });
 
   const selectDate = useCallback(
     (selectedDate: LocalDate): void => setChosenDate(selectedDate === today ? null : selectedDate),
@@ -32,14 +33,14 @@ export function CalendarScreen(): ReactElement {
 
   function changeMonth(step: 1 | -1): void {
     const firstDate = addMonths(month.from, step);
-    selectDate(firstDate === getMonthRange(today).from ? today : firstDate);
+    selectDate(firstDate === currentMonthStart ? today : firstDate);
   }
 
   return (
     <Screen
       hasPanel={false}
       header={<MonthHeader firstDate={month.from} days={days} onChangeMonth={changeMonth} />}
-      fab={!isToday && <BackToTodayFab onPress={() => selectDate(today)} />}
+      fab={!isCurrentMonth && <BackToTodayFab onPress={() => selectDate(today)} />}
     >
       <ScrollView contentContainerStyle={styles.content}>
         <HorizontalSwipe onSwipe={changeMonth}>

@@ -14,11 +14,11 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { getDoseProgress } from '../../domain/dayDoses';
 import { isInCategory } from '../../domain/item';
+import { countDaysBetween, getWeekday } from '../../domain/localDate';
 import { useAppState } from '../../hooks/useAppStore';
 import { useDayDoses } from '../../hooks/useDayDoses';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { TabScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
 import { AllDoneBanner } from './components/AllDoneBanner';
 import { DayProgress } from './components/DayProgress';
 import { LowStockStrip } from './components/LowStockStrip';
@@ -29,7 +29,7 @@ import { useSelectedDate } from './useSelectedDate';
 
 export function TodayScreen(props: TabScreenProps<'Today'>): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDate } = useFormatter();
+  const { formatDate, formatRelativeDate, formatWeekday } = useFormatter();
   const today = useAppState((state) => state.today);
   const hasItems = useAppState((state) => state.items.length > 0);
   const hasVisibleItems = useAppState((state) =>
@@ -41,13 +41,16 @@ export function TodayScreen(props: TabScreenProps<'Today'>): ReactElement {
   const doses = useDayDoses(date);
   const progress = getDoseProgress(doses);
   const isToday = date === today;
+  const isNearToday = Math.abs(countDaysBetween(today, date)) <= 1;
 
   return (
     <Screen
       header={
         <TabHeader
-          title={formatRelativeDate(date, today)}
-          subtitle={formatDate(date, 'weekdayLong')}
+          title={
+            isNearToday ? formatRelativeDate(date, today) : formatWeekday(getWeekday(date), 'long')
+          }
+          subtitle={formatDate(date, isNearToday ? 'weekdayLong' : 'dayMonthYear')}
           actions={progress.totalCount > 0 && <DayProgress {...progress} />}
         >
           <WeekStrip selectedDate={date} onSelect={selectDate} />
@@ -55,7 +58,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>): ReactElement {
       }
       fab={!isToday && <BackToTodayFab onPress={() => selectDate(today)} />}
     >
-      <PanelScrollView hasFab={!isToday}>
+      <PanelScrollView key={date} hasFab={!isToday}>
         {hasItems && <CategoryFilter isOnPanel />}
         <ReminderBanner />
         <LowStockStrip />
@@ -80,7 +83,6 @@ export function TodayScreen(props: TabScreenProps<'Today'>): ReactElement {
             icon={Plus}
             label={t('dose.extra.title')}
             onPress={() => setIsLoggingExtraDose(true)}
-            style={{ marginTop: spacing.xs }}
           />
         )}
       </PanelScrollView>

@@ -18,7 +18,7 @@ interface MonthGridProps {
 }
 
 // The library reads its theme once, so this one has no color that depends on the color scheme.
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 2 };
 
 /** The library passes only its own props to `dayComponent`. */
 const MonthContext = createContext<MonthGridProps | null>(null);

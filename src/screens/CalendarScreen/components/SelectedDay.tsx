@@ -36,7 +36,6 @@ export function SelectedDay({ date }: { date: LocalDate }): ReactElement {
         action={{
           label: t('today.empty.action'),
           icon: Plus,
-          variant: 'tonal',
           onPress: () => navigation.navigate('ItemEditor'),
         }}
       />

@@ -8,14 +8,18 @@ import type { ItemSummary } from '../../../domain/forecast';
 import { isInCategory } from '../../../domain/item';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useIsLargeText } from '../../../theme';
+import { useTheme } from '../../../theme';
+
+const SEPARATOR = ' · ';
+/** Characters at the standard text size: about three lines, so the doses stay in view. */
+const MAX_LIST_LENGTH = 110;
 
 /** Names the items that run out first, and counts the rest. */
 export function LowStockStrip(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatStock } = useFormatter();
-  const maxNamedCount = useIsLargeText() ? 1 : 3;
+  const maxLength = MAX_LIST_LENGTH / useTheme().textScale;
   const items = useAppState((state) => state.items);
   const categoryId = useAppState((state) => state.categoryFilter);
 
@@ -31,18 +35,22 @@ export function LowStockStrip(): ReactElement | null {
       : t('common.days', { count: daysLeft });
   }
 
-  const entries: string[] = lowItems
-    .slice(0, maxNamedCount)
-    .map((item) => t('today.lowStock.entry', { name: item.name, supply: describeSupply(item) }));
-  if (lowItems.length > maxNamedCount)
-    entries.push(t('today.lowStock.more', { count: lowItems.length - maxNamedCount }));
+  const entries: string[] = [];
+  for (const item of lowItems) {
+    const entry = t('today.lowStock.entry', { name: item.name, supply: describeSupply(item) });
+    if ([...entries, entry].join(SEPARATOR).length > maxLength) break;
+    entries.push(entry);
+  }
+  const count = lowItems.length - entries.length;
+  if (count > 0)
+    entries.push(t(entries.length > 0 ? 'today.lowStock.more' : 'today.lowStock.items', { count }));
 
   return (
     <Banner
       tone="warning"
       icon={Package}
       title={t('today.lowStock.title')}
-      message={entries.join(' · ')}
+      message={entries.join(SEPARATOR)}
       onPress={() => navigation.navigate('Restock')}
     />
   );
