@@ -1,7 +1,15 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useSheetAutoFocus } from '../hooks/useSheetAutoFocus';
 import { createThemedStyles, getTextStyle, sizes, spacing, useTheme } from '../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Text } from './Text';
@@ -21,6 +29,8 @@ export function TextField({
   style,
   suffix,
   trailing,
+  ref,
+  autoFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -30,6 +40,9 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const sheet = useBottomSheetInternal(true);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  useSheetAutoFocus(input, autoFocus && sheet ? sheet.animatedIndex : null);
 
   const handleFocus: TextInputProps['onFocus'] = (event) => {
     // A sheet rises above the keyboard only after a custom input has registered as its target.
@@ -54,6 +67,8 @@ export function TextField({
         ]}
       >
         <TextInput
+          ref={input}
+          autoFocus={autoFocus && !sheet}
           aria-label={label}
           accessibilityHint={error ?? hint}
           allowFontScaling={false}
