@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 interface StackHeaderProps {
   title?: string;
+  /** Truncates a title that the user wrote. */
+  titleLineCount?: number;
   /** `close` is for a screen that slides up from the bottom. Both go back. */
   leading?: 'back' | 'close';
   /** `IconButton`s or a text `Button` at the right. */
@@ -21,6 +23,7 @@ interface StackHeaderProps {
 
 export function StackHeader({
   title,
+  titleLineCount,
   leading = 'back',
   actions,
   children,
@@ -37,7 +40,13 @@ export function StackHeader({
         />
         <View style={styles.title}>
           {title ? (
-            <Text role="heading" variant="section" align="center" maxScale={1.5}>
+            <Text
+              role="heading"
+              variant="section"
+              align="center"
+              maxScale={1.5}
+              numberOfLines={titleLineCount}
+            >
               {title}
             </Text>
           ) : null}
