@@ -8,7 +8,10 @@ import { renderApp, type RenderAppOptions, type RenderedApp } from './renderApp'
 
 export interface DoseApp extends RenderedApp {
   /** Presses a control and waits for the reminder sync. */
-  press(name: string | RegExp, role?: 'button' | 'radio' | 'switch' | 'tab'): Promise<void>;
+  press(
+    name: string | RegExp,
+    role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab',
+  ): Promise<void>;
   setTime(localTime: NonNullable<RenderAppOptions['localTime']>): Promise<void>;
   /** The stock of each item, in hundredths. */
   listQuantities(): number[];
