@@ -52,7 +52,7 @@ export function StockSheet({
 }: StockSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatNumber, formatQuantity, formatStock } = useFormatter();
+  const { formatNumber, formatStock } = useFormatter();
   const today = useAppState((state) => state.today);
   const form = useForm({
     resolver: zodResolver(schema),
@@ -95,7 +95,7 @@ export function StockSheet({
               role="radio"
               label={t('components.labelledValue', {
                 label,
-                value: formatQuantity(quantity, item.unit),
+                value: formatNumber(quantity),
               })}
               isSelected={quantity === enteredQuantity}
               onPress={() => field.onChange(formatNumber(quantity))}

@@ -17,13 +17,17 @@ export interface FormField<Values extends FieldValues, Name extends FieldPath<Va
   error: string | null;
 }
 
-/** Binds one input to a form whose schema reports `FormError` codes. */
+/**
+ * Binds one input to a form whose schema reports `FormError` codes. After a submit, a change also
+ * validates `dependentNames` again.
+ */
 export function useFormField<Values extends FieldValues, Name extends FieldPath<Values>, Output>(
   control: Control<Values, unknown, Output>,
   name: Name,
+  dependentNames?: FieldPath<Values>[],
 ): FormField<Values, Name> {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentNames } });
   const code = fieldState.error?.message as FormError | undefined;
   return {
     value: field.value,

@@ -4,7 +4,7 @@ export const categories = {
   create: 'New category',
   edit: 'Edit category',
   name: 'Category name',
-  namePlaceholder: 'Such as Mum or Vitamins',
+  namePlaceholder: 'Such as Mum',
   color: 'Colour',
   save: 'Save category',
   noItems: 'No items',

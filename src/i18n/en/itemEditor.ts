@@ -24,7 +24,7 @@ export const itemEditor = {
     remove: 'Remove {{time}}',
     addPreset: 'Add {{period}}',
     otherTime: 'Other time',
-    addOtherTime: 'Add another time',
+    addOtherTime: 'Add other time',
     duplicateTime: 'There is already a dose at {{time}}',
     duplicateTimeMessage: 'You can still save. Both doses will be due.',
     none: 'No set times',
@@ -81,7 +81,7 @@ export const itemEditor = {
   added: '{{name}} added',
   delete: 'Delete item',
   deleteDialog: {
-    title: 'Delete {{name}}?',
+    title: 'Delete this item?',
     message: 'Its schedule and reminders are removed. Past doses stay in Calendar and exports.',
   },
   deleted: '{{name}} deleted',

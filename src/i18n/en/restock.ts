@@ -7,6 +7,7 @@ export const restock = {
   summary_other: '{{count}} items to buy to last until {{date}}',
   uncategorized: 'No category',
   buy: 'Buy {{quantity}}',
+  inStock: 'Have {{stock}}',
   runningLow: 'Running low',
   enoughUntilDate: 'Enough for these days',
   refill: 'Refill',

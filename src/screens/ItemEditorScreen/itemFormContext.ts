@@ -9,6 +9,7 @@ export function useItemControl(): Control<ItemFormValues, unknown, ItemFormOutpu
 
 export function useItemField<Name extends FieldPath<ItemFormValues>>(
   name: Name,
+  dependentNames?: FieldPath<ItemFormValues>[],
 ): FormField<ItemFormValues, Name> {
-  return useFormField(useItemControl(), name);
+  return useFormField(useItemControl(), name, dependentNames);
 }

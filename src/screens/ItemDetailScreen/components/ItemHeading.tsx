@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CategoryChip } from '../../../components/CategoryChip';
 import { ItemTile } from '../../../components/ItemTile';
@@ -8,11 +8,10 @@ import { Text } from '../../../components/Text';
 import { WrapRow } from '../../../components/WrapRow';
 import type { ItemWithRelations } from '../../../domain/item';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { createThemedStyles, spacing, useIsLargeText } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 
 export function ItemHeading({ item }: { item: ItemWithRelations }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { formatInstruction } = useFormatter();
   return (
@@ -35,7 +34,7 @@ export function ItemHeading({ item }: { item: ItemWithRelations }): ReactElement
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -45,4 +44,4 @@ const useStyles = createThemedStyles(() => ({
   },
   texts: { flex: 1, gap: spacing.xs },
   description: { flexShrink: 1 },
-}));
+});

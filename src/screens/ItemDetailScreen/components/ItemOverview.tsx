@@ -10,7 +10,6 @@ import type { ItemSummary } from '../../../domain/forecast';
 import { createThemedStyles, spacing } from '../../../theme';
 import { IntakeCard } from './IntakeCard';
 import { ItemHeading } from './ItemHeading';
-import { PausedCard } from './PausedCard';
 import { ScheduleGroup } from './ScheduleGroup';
 import { SupplyCard } from './SupplyCard';
 
@@ -22,7 +21,6 @@ export function ItemOverview({ item }: { item: ItemSummary }): ReactElement {
     <View style={styles.page}>
       <ItemHeading item={item} />
       <Panel style={styles.panel}>
-        <PausedCard item={item} />
         <SupplyCard item={item} />
         <IntakeCard item={item} />
         <ScheduleGroup item={item} />

@@ -1,6 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Pause from 'lucide-react-native/icons/pause';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,6 @@ import type { Schedule } from '../../../domain/schedule';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useScheduleDates } from '../../../hooks/useScheduleDates';
-import { usePauseToggle } from '../usePauseToggle';
 
 function ScheduleRow({ schedule, unit }: { schedule: Schedule; unit: Unit }): ReactElement {
   const { formatPattern, formatQuantity, formatTime } = useFormatter();
@@ -36,7 +34,6 @@ function ScheduleRow({ schedule, unit }: { schedule: Schedule; unit: Unit }): Re
 
 export function ScheduleGroup({ item }: { item: ItemWithRelations }): ReactElement {
   const { t } = useTranslation();
-  const pause = usePauseToggle(item);
   const hasSchedule = item.schedules.length > 0;
   return (
     <>
@@ -62,14 +59,6 @@ export function ScheduleGroup({ item }: { item: ItemWithRelations }): ReactEleme
           <ListRow
             leading={<Icon icon={BellOff} color="warning" size={20} />}
             title={t('itemDetail.schedule.remindersOff')}
-          />
-        )}
-        {hasSchedule && item.pausedAt === null && (
-          <ListRow
-            leading={<Icon icon={Pause} color="accent" size={20} />}
-            title={t('itemDetail.pause')}
-            description={t('itemDetail.pauseDescription')}
-            onPress={pause}
           />
         )}
       </ListGroup>

@@ -2,11 +2,12 @@ import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
+import { EqualColumns } from '../../../components/EqualColumns';
 import { RefillSheet } from '../../../components/RefillSheet';
 import { Text } from '../../../components/Text';
 import { WrapRow } from '../../../components/WrapRow';
@@ -17,13 +18,12 @@ import { toUnits } from '../../../domain/quantity';
 import type { LocalDate } from '../../../domain/time';
 import { useAppState, useQueries } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { createThemedStyles, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { AdjustSheet } from './AdjustSheet';
 import { StockChart } from './StockChart';
 
 export function SupplyCard({ item }: { item: ItemSummary }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatNumber, formatRelativeDate, formatStock } = useFormatter();
   const queries = useQueries();
   const today = useAppState((state) => state.today);
@@ -80,30 +80,26 @@ export function SupplyCard({ item }: { item: ItemSummary }): ReactElement {
         </Text>
       </View>
       <StockChart item={item} forecast={forecast} tone={isLow ? 'warning' : 'accent'} />
-      <View style={styles.buttons}>
+      <EqualColumns>
         <Button
           icon={Plus}
           label={t('itemDetail.refill.title')}
           onPress={() => setOpenSheet('refill')}
-          style={styles.button}
         />
         <Button
           variant="tonal"
           label={t('itemDetail.adjust.title')}
           onPress={() => setOpenSheet('adjust')}
-          style={styles.button}
         />
-      </View>
+      </EqualColumns>
       {openSheet === 'refill' && <RefillSheet item={item} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'adjust' && <AdjustSheet item={item} onClose={() => setOpenSheet(null)} />}
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText }) => ({
+const styles = StyleSheet.create({
   headline: { justifyContent: 'space-between', marginBottom: spacing.xxs },
   // On iOS a nested text's own line height would clip the larger figure beside it.
   figureUnit: { lineHeight: undefined },
-  buttons: { flexDirection: isLargeText ? 'column' : 'row', gap: spacing.sm },
-  button: isLargeText ? {} : { flex: 1 },
-}));
+});

@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useFieldStyles } from '../../../components/Field';
 import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import type { Unit } from '../../../domain/item';
 import { MAX_QUANTITY, parseAmount, toUnits, type Hundredths } from '../../../domain/quantity';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { createThemedStyles, getTextStyle, radii, sizes, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, getTextStyle, sizes, spacing, useTheme } from '../../../theme';
 
 const HALF_UNIT: Hundredths = 50;
 const WHOLE_UNIT: Hundredths = 100;
@@ -23,6 +24,8 @@ interface AmountStepperProps {
 export function AmountStepper({ text, unit, error, onChange }: AmountStepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
   const { colors, isDark } = useTheme();
   const { formatNumber } = useFormatter();
   const parsed = parseAmount(text);
@@ -40,7 +43,14 @@ export function AmountStepper({ text, unit, error, onChange }: AmountStepperProp
       }
       onIncrement={() => onChange(formatNumber((Math.floor(unitCount) + 1) * WHOLE_UNIT))}
     >
-      <View style={[styles.box, error !== null && styles.invalidBox]}>
+      <View
+        style={[
+          fieldStyles.box,
+          styles.box,
+          isFocused && fieldStyles.focusedBox,
+          error !== null && fieldStyles.invalidBox,
+        ]}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? undefined}
@@ -51,6 +61,8 @@ export function AmountStepper({ text, unit, error, onChange }: AmountStepperProp
           selectTextOnFocus
           value={text}
           onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
         <Text variant="caption" color="secondary" align="center" style={styles.unit}>
@@ -65,20 +77,17 @@ const useStyles = createThemedStyles(({ colors, textScale, isLargeText }) => {
   const { fontFamily, fontSize } = getTextStyle('name', textScale);
   const unitHeight = getTextStyle('caption', textScale).lineHeight;
   return {
-    box: {
-      ...(isLargeText ? { flex: 1 } : { width: 76 * textScale }),
-      borderWidth: 1.5,
-      borderRadius: radii.input,
-      borderColor: colors.outline,
-    },
-    invalidBox: { borderColor: colors.danger },
+    box: isLargeText ? { flex: 1 } : { width: 76 * textScale },
     // The input fills the box, under the unit, so that the whole box is its touch target.
     input: {
+      flex: 1,
+      minWidth: 0,
       minHeight: sizes.touchTarget,
       paddingHorizontal: spacing.xs,
       paddingTop: 6,
       paddingBottom: unitHeight + spacing.xs,
-      borderRadius: radii.input,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
       fontFamily,
       fontSize,
       color: colors.text,

@@ -5,19 +5,20 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { EqualColumns } from '../../../components/EqualColumns';
 import { ItemTile } from '../../../components/ItemTile';
 import { NameLookupSheet } from '../../../components/NameLookupSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SelectField } from '../../../components/SelectField';
 import { ITEM_KINDS, UNITS } from '../../../domain/item';
-import { spacing, useIsLargeText } from '../../../theme';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { spacing } from '../../../theme';
 import { useItemField } from '../itemFormContext';
-import { FieldRow } from './FieldRow';
 import { FormTextField } from './FormTextField';
 
 export function BasicsCard({ needsRecount }: { needsRecount: boolean }): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const name = useItemField('name');
   const kind = useItemField('kind');
   const unit = useItemField('unit');
@@ -40,22 +41,22 @@ export function BasicsCard({ needsRecount }: { needsRecount: boolean }): ReactEl
       <FormTextField
         name="name"
         label={t('itemEditor.name')}
-        placeholder={t('itemEditor.namePlaceholder')}
+        placeholder={isNarrow ? undefined : t('itemEditor.namePlaceholder')}
         autoCapitalize="sentences"
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => quantityInput.current?.focus()}
-        trailing={!isLargeText && lookupButton}
+        trailing={!isNarrow && lookupButton}
       />
-      {isLargeText && lookupButton}
+      {isNarrow && lookupButton}
       <SegmentedControl
         label={t('itemEditor.kind')}
         options={ITEM_KINDS.map((value) => ({ value, label: t(`common.kind.${value}`) }))}
         value={kind.value}
         onChange={kind.onChange}
       />
-      <FieldRow>
+      <EqualColumns>
         <FormTextField
           ref={quantityInput}
           name="quantity"
@@ -74,7 +75,7 @@ export function BasicsCard({ needsRecount }: { needsRecount: boolean }): ReactEl
           value={unit.value}
           onChange={unit.onChange}
         />
-      </FieldRow>
+      </EqualColumns>
       {isLookupOpen && (
         <NameLookupSheet
           initialQuery={name.value}

@@ -38,7 +38,7 @@ export function DeleteItemButton({ item, onDeleted }: DeleteItemButtonProps): Re
       />
       {isConfirming && (
         <Dialog
-          title={t('itemEditor.deleteDialog.title', { name })}
+          title={t('itemEditor.deleteDialog.title')}
           message={t('itemEditor.deleteDialog.message')}
           confirmLabel={t('common.delete')}
           isDestructive

@@ -20,7 +20,7 @@ import { FormTextField } from './FormTextField';
 export function MoreOptions(): ReactElement {
   const { t } = useTranslation();
   const { isOpen, toggle } = useDisclosure(['instructionText', 'notes']);
-  const instruction = useItemField('instruction');
+  const instruction = useItemField('instruction', ['instructionText']);
   const remindersEnabled = useItemField('remindersEnabled');
   const color = useItemField('color');
 

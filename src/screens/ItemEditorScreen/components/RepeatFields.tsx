@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { DateTimeField } from '../../../components/DateTimeField';
+import { EqualColumns } from '../../../components/EqualColumns';
 import { SelectableChip } from '../../../components/SelectableChip';
 import { WrapRow } from '../../../components/WrapRow';
 import { PATTERN_TYPES } from '../../../domain/scheduleForm';
 import { useItemField } from '../itemFormContext';
-import { FieldRow } from './FieldRow';
 import { ErrorAnchor } from './FormScrollView';
 import { FormTextField } from './FormTextField';
 import { WeekdayPicker } from './WeekdayPicker';
@@ -18,13 +17,13 @@ const INTEGER_INPUT = { inputMode: 'numeric', selectTextOnFocus: true } as const
 export function RepeatFields({ index }: { index: number }): ReactElement {
   const { t } = useTranslation();
   const pattern = `schedules.${index}.pattern` as const;
-  const type = useItemField(`${pattern}.type`);
-  const startDate = useItemField(`schedules.${index}.startDate`);
+  const type = useItemField(`${pattern}.type`, [pattern]);
+  const startDate = useItemField(`schedules.${index}.startDate`, [`schedules.${index}.endDate`]);
   const endDate = useItemField(`schedules.${index}.endDate`);
 
   return (
     <>
-      <WrapRow role="radiogroup" aria-label={t('itemEditor.schedule.repeat')} style={styles.types}>
+      <WrapRow role="radiogroup" aria-label={t('itemEditor.schedule.repeat')}>
         {PATTERN_TYPES.map((value) => (
           <SelectableChip
             key={value}
@@ -53,7 +52,7 @@ export function RepeatFields({ index }: { index: number }): ReactElement {
         />
       )}
       {type.value === 'cycle' && (
-        <FieldRow>
+        <EqualColumns>
           <FormTextField
             {...INTEGER_INPUT}
             name={`${pattern}.daysOn`}
@@ -64,10 +63,10 @@ export function RepeatFields({ index }: { index: number }): ReactElement {
             name={`${pattern}.daysOff`}
             label={t('itemEditor.schedule.daysOff')}
           />
-        </FieldRow>
+        </EqualColumns>
       )}
       <ErrorAnchor isInvalid={endDate.error !== null}>
-        <FieldRow>
+        <EqualColumns>
           <DateTimeField
             mode="date"
             label={t('itemEditor.schedule.startDate')}
@@ -84,10 +83,8 @@ export function RepeatFields({ index }: { index: number }): ReactElement {
             onChange={endDate.onChange}
             onClear={() => endDate.onChange(null)}
           />
-        </FieldRow>
+        </EqualColumns>
       </ErrorAnchor>
     </>
   );
 }
-
-const styles = StyleSheet.create({ types: { rowGap: 0 } });

@@ -5,6 +5,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { DateTimePicker } from '../../../components/DateTimePicker';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
@@ -15,6 +16,7 @@ import { TIME_PRESETS } from '../../../domain/schedule';
 import { createScheduleValues, DAY_PERIODS, hasDuplicateTime } from '../../../domain/scheduleForm';
 import type { TimeOfDay } from '../../../domain/time';
 import { useAppState } from '../../../hooks/useAppStore';
+import { spacing } from '../../../theme';
 import { useItemControl } from '../itemFormContext';
 import { ScheduleCard } from './ScheduleCard';
 
@@ -38,7 +40,19 @@ export function ScheduleSection(): ReactElement {
 
   return (
     <>
-      <SectionHeader title={t('itemEditor.schedule.title')} />
+      <SectionHeader
+        title={t('itemEditor.schedule.title')}
+        trailing={
+          <Button
+            variant="text"
+            icon={Plus}
+            label={t('itemEditor.schedule.otherTime')}
+            accessibilityLabel={t('itemEditor.schedule.addOtherTime')}
+            onPress={() => setIsPickerOpen(true)}
+            style={styles.otherTime}
+          />
+        }
+      />
       {fields.length === 0 && (
         <ListGroup>
           <ListRow
@@ -57,7 +71,7 @@ export function ScheduleSection(): ReactElement {
           onRemove={() => remove(index)}
         />
       ))}
-      <WrapRow style={styles.presets}>
+      <WrapRow>
         {unusedPeriods.map((period) => {
           const label = t(`common.period.${period}`);
           return (
@@ -72,14 +86,6 @@ export function ScheduleSection(): ReactElement {
             />
           );
         })}
-        <SelectableChip
-          role="button"
-          icon={Plus}
-          isOnPanel
-          label={t('itemEditor.schedule.otherTime')}
-          accessibilityLabel={t('itemEditor.schedule.addOtherTime')}
-          onPress={() => setIsPickerOpen(true)}
-        />
       </WrapRow>
       {isPickerOpen && (
         <DateTimePicker
@@ -94,4 +100,6 @@ export function ScheduleSection(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ presets: { rowGap: 0, marginVertical: -4 } });
+const styles = StyleSheet.create({
+  otherTime: { gap: spacing.xs, marginVertical: -spacing.sm, paddingHorizontal: 0 },
+});

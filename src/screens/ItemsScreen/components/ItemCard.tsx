@@ -89,7 +89,6 @@ export function ItemCard({
               {item.categories.map((category) => (
                 <CategoryChip key={category.id} category={category} />
               ))}
-              {item.isLow && <Chip label={lowStockText} tone={lowStockTone} icon={Package} />}
             </WrapRow>
           </View>
           <DaysLeft
@@ -97,11 +96,20 @@ export function ItemCard({
             caption={statusText ?? t('items.daysLeftUnit', { count })}
           />
         </View>
-        {item.daysLeft !== null && (
-          <ProgressBar
-            fraction={item.daysLeft / Math.max(FULL_SUPPLY_DAYS, 2 * item.refillThresholdDays)}
-            tone={item.isLow ? lowStockTone : 'accent'}
-          />
+        {(item.daysLeft !== null || item.isLow) && (
+          <WrapRow>
+            {item.daysLeft !== null && (
+              <View style={styles.supplyBar}>
+                <ProgressBar
+                  fraction={
+                    item.daysLeft / Math.max(FULL_SUPPLY_DAYS, 2 * item.refillThresholdDays)
+                  }
+                  tone={item.isLow ? lowStockTone : 'accent'}
+                />
+              </View>
+            )}
+            {item.isLow && <Chip label={lowStockText} tone={lowStockTone} icon={Package} />}
+          </WrapRow>
         )}
       </Touchable>
       <Pressable aria-hidden tabIndex={-1} onPressIn={() => onDragStart()} style={styles.handle}>
@@ -119,6 +127,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     ? { gap: spacing.xs, paddingRight: spacing.xl }
     : { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.xl },
   texts: { flex: isLargeText ? undefined : 1, gap: spacing.xxs },
+  supplyBar: { flexGrow: 1, minWidth: '30%' },
   handle: {
     position: 'absolute',
     top: 14,

@@ -32,9 +32,10 @@ export function RestockCard({ line, onRefill }: RestockCardProps): ReactElement 
     return t(item.coversCourse ? 'common.enoughForCourse' : 'restock.enoughUntilDate');
   }
 
+  const stock = formatStock(item.quantity, item.unit);
   const supply = [
-    formatStock(item.quantity, item.unit),
-    ...(item.daysLeft === null ? [] : [t('common.daysLeft', { count: item.daysLeft })]),
+    item.quantity < 0 ? stock : t('restock.inStock', { stock }),
+    ...(item.daysLeft ? [t('common.days', { count: item.daysLeft })] : []),
   ].join(' · ');
 
   return (
