@@ -28,9 +28,11 @@ export function createReminderActions({ state, platform, reminders }: StoreCore)
     },
     openSystemSetting: (setting) => scheduler.openSystemSetting(setting).catch(reportSystemError),
     rescheduleReminders: () => reminders.sync('all'),
-    sendTestReminder: () =>
-      reminders.scheduleTestReminder(
-        platform.clock.read().now + TEST_REMINDER_DELAY_SECONDS * 1000,
-      ),
+    async sendTestReminder() {
+      const count = TEST_REMINDER_DELAY_SECONDS;
+      await reminders.scheduleTestReminder(platform.clock.read().now + count * 1000);
+      if (state.getState().hasReminderError) return;
+      state.setState({ snackbar: { message: i18n.t('reminderCheck.test.sent', { count }) } });
+    },
   };
 }
