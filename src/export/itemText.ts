@@ -7,15 +7,25 @@ export function formatCategories({ categories }: ReportItem): string {
   return categories.map(({ name }) => name).join(', ');
 }
 
-/** One line a schedule. A start date shows only if it falls after the first day of the report. */
-export function listScheduleLines(
+export interface ScheduleText {
+  /** "08:00, 18:00", or empty for an item without a schedule. */
+  times: string;
+  /** "1 tablet · Every day" */
+  dosing: string;
+}
+
+/**
+ * Schedules that differ only in their time share an entry. A start date shows only if it falls after
+ * the first day of the report.
+ */
+export function describeSchedules(
   item: ReportItem,
   { range }: Pick<Report, 'range'>,
   formatter: Formatter,
-): string[] {
+): ScheduleText[] {
   const { t } = i18n;
   if (item.state === 'deleted') return [];
-  if (item.schedules.length === 0) return [t('report.schedule.asNeeded')];
+  if (item.schedules.length === 0) return [{ times: '', dosing: t('report.schedule.asNeeded') }];
 
   function formatPeriod({ pattern, startDate, endDate }: Schedule): string {
     const parts = [formatter.formatPattern(pattern)];
@@ -32,11 +42,11 @@ export function listScheduleLines(
     return parts.join(' ');
   }
 
-  return item.schedules.map((schedule) =>
-    [
-      formatter.formatTime(schedule.timeOfDay),
-      formatter.formatQuantity(schedule.amount, item.unit),
-      formatPeriod(schedule),
-    ].join(' · '),
-  );
+  const timesByDosing = new Map<string, string[]>();
+  for (const schedule of item.schedules) {
+    const dosing = `${formatter.formatQuantity(schedule.amount, item.unit)} · ${formatPeriod(schedule)}`;
+    const times = timesByDosing.get(dosing) ?? [];
+    timesByDosing.set(dosing, [...times, formatter.formatTime(schedule.timeOfDay)]);
+  }
+  return [...timesByDosing].map(([dosing, times]) => ({ times: times.join(', '), dosing }));
 }

@@ -5,8 +5,11 @@ import type { LocalDate, TimeOfDay } from '../../domain/time';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
 import { getOutcome, type Outcome, type ReportItem, type ReportMonth } from '../report';
+import { countWrappedLines } from '../wrappedLines';
 import { markup, type Html } from './html';
 import { renderTableBlocks } from './tableBlocks';
+
+const NAME_CHARACTERS_PER_LINE = 31;
 
 /** Sorts after every `TimeOfDay`. */
 const EXTRA_ROW_KEY = 'extra';
@@ -62,6 +65,7 @@ export function renderMonthGrid(
 ): Html {
   const { t } = i18n;
   const dates = listDates(month.range);
+  const monthName = formatter.formatDate(month.range.from, 'monthYear');
   const rowsByItemId = groupByItem(month.records);
   const dayHeaders = dates.map(
     (date) =>
@@ -81,15 +85,17 @@ export function renderMonthGrid(
     return markup`${renderedRows}`;
   }
 
-  return renderTableBlocks({
-    heading: markup`<h2>${formatter.formatDate(month.range.from, 'monthYear')}</h2>${renderLegend()}`,
+  const blocks = renderTableBlocks({
+    heading: markup`<h2>${monthName}</h2>${renderLegend()}`,
     className: 'grid',
-    headerRow: markup`<tr><th class="name">${t('report.column.item')}</th><th class="time">${t('report.column.time')}</th>${dayHeaders}</tr>`,
+    headerRow: markup`<tr><th class="name">${monthName}</th><th class="time">${t('report.column.time')}</th>${dayHeaders}</tr>`,
     entries: items.flatMap(({ id, name }) => {
       const rows = rowsByItemId.get(id);
       return rows ? { name, rows } : [];
     }),
-    countLines: ({ rows }) => rows.size,
+    countLines: ({ name, rows }) =>
+      Math.max(rows.size, countWrappedLines(name, NAME_CHARACTERS_PER_LINE)),
     renderEntry: renderItem,
   });
+  return markup`<div class="block">${blocks}</div>`;
 }

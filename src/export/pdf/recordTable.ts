@@ -4,11 +4,13 @@ import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
 import { memoize } from '../memoize';
 import type { ReportMonth } from '../report';
+import { countWrappedLines } from '../wrappedLines';
 import { markup, type Html } from './html';
 import { renderAutoBadge } from './summary';
 import { renderTableBlocks } from './tableBlocks';
 
 const COLUMNS = ['date', 'time', 'item', 'amount', 'status', 'details'] as const;
+const NAME_CHARACTERS_PER_LINE = 54;
 
 /** Returns a renderer of one month's records. It keeps its formatted texts from month to month. */
 export function createRecordTableRenderer(formatter: Formatter): (month: ReportMonth) => Html {
@@ -67,6 +69,7 @@ export function createRecordTableRenderer(formatter: Formatter): (month: ReportM
       className: 'records',
       headerRow,
       entries: records,
+      countLines: (record) => countWrappedLines(record.itemNameSnapshot, NAME_CHARACTERS_PER_LINE),
       renderEntry: renderRecord,
     });
 }

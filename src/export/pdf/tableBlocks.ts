@@ -9,8 +9,8 @@ interface BlockTable<Entry> {
   className: string;
   headerRow: Html;
   entries: readonly Entry[];
-  /** Estimates the printed lines of an entry. Default: 1. */
-  countLines?(entry: Entry): number;
+  /** Estimates the printed lines of an entry. An error only leaves more or less blank space. */
+  countLines(entry: Entry): number;
   /** `previous` is the entry above in the same block. */
   renderEntry(entry: Entry, previous: Entry | undefined): Html;
 }
@@ -19,7 +19,7 @@ function splitIntoBlocks<Entry>({ entries, countLines }: BlockTable<Entry>): Ent
   const blocks: Entry[][] = [];
   let freeLineCount = 0;
   for (const entry of entries) {
-    const lineCount = countLines?.(entry) ?? 1;
+    const lineCount = countLines(entry);
     if (lineCount > freeLineCount) {
       blocks.push([]);
       freeLineCount = LINES_PER_BLOCK;

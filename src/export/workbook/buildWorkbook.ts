@@ -1,6 +1,7 @@
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
 import type { BatchListener, Report } from '../report';
+import { createWorkbook } from './createWorkbook';
 import { createDoseColumns } from './doseColumns';
 import { createItemColumns } from './itemColumns';
 import { addSheet } from './sheet';
@@ -15,9 +16,7 @@ export async function buildWorkbook(
   onBatch: BatchListener,
 ): Promise<Uint8Array> {
   const { t } = i18n;
-  // The default build replaces the global `Promise`. Loading on demand keeps it out of start-up.
-  const { Workbook } = await import('exceljs/dist/exceljs.bare.min.js');
-  const workbook = new Workbook();
+  const workbook = createWorkbook();
   workbook.creator = t('common.appName');
   workbook.title = t('report.title');
   workbook.description = t('common.disclaimer');

@@ -10,6 +10,8 @@ import type { Report } from '../report';
 import type { SheetColumn } from './sheet';
 
 const DATE_FORMAT = 'yyyy-mm-dd';
+const MIN_TEXT_WIDTH = 14;
+const MAX_TEXT_WIDTH = 72;
 
 /** A cell has no zone and exceljs writes a `Date`'s UTC fields, so the local time goes in as UTC. */
 function toCellDate(date: LocalDate, time: TimeOfDay = '00:00'): Date {
@@ -19,6 +21,11 @@ function toCellDate(date: LocalDate, time: TimeOfDay = '00:00'): Date {
 /** A spreadsheet stores a time of day as a fraction of a day. */
 function toDayFraction(time: TimeOfDay): number {
   return toCellDate('1970-01-01', time).getTime() / DAY_MS;
+}
+
+function fitWidth(texts: readonly string[]): number {
+  const width = Math.max(MIN_TEXT_WIDTH, ...texts.map(({ length }) => length + 2));
+  return Math.min(width, MAX_TEXT_WIDTH);
 }
 
 export function createDoseColumns(report: Report, formatter: Formatter): SheetColumn<DoseRecord>[] {
@@ -36,22 +43,33 @@ export function createDoseColumns(report: Report, formatter: Formatter): SheetCo
     {
       header: t('report.column.date'),
       width: 12,
-      style: { numFmt: DATE_FORMAT, alignment: { horizontal: 'left' } },
+      layout: 'date',
+      numberFormat: DATE_FORMAT,
       getValue: ({ localDate }) => toCellDate(localDate),
     },
     {
       header: t('report.column.time'),
       width: 10,
-      style: { numFmt: timeFormat, alignment: { horizontal: 'left' } },
+      layout: 'date',
+      numberFormat: timeFormat,
       getValue: ({ timeOfDay }) => toDayFraction(timeOfDay),
     },
-    { header: t('report.column.item'), width: 32, getValue: (record) => record.itemNameSnapshot },
+    {
+      header: t('report.column.item'),
+      width: fitWidth(report.items.map(({ name }) => name)),
+      getValue: (record) => record.itemNameSnapshot,
+    },
     {
       header: t('report.column.categories'),
-      width: 16,
+      width: fitWidth([...categoriesByItemId.values()]),
       getValue: ({ itemId }) => categoriesByItemId.get(itemId) ?? null,
     },
-    { header: t('report.column.amount'), width: 11, getValue: ({ amount }) => toUnits(amount) },
+    {
+      header: t('report.column.amount'),
+      width: 12,
+      layout: 'number',
+      getValue: ({ amount }) => toUnits(amount),
+    },
     { header: t('report.column.unit'), width: 9, getValue: ({ unit }) => formatUnit(unit) },
     {
       header: t('report.column.status'),
@@ -69,20 +87,22 @@ export function createDoseColumns(report: Report, formatter: Formatter): SheetCo
     {
       header: t('report.column.takenAt'),
       width: 21,
-      style: { numFmt: `${DATE_FORMAT} ${timeFormat}`, alignment: { horizontal: 'left' } },
+      layout: 'date',
+      numberFormat: `${DATE_FORMAT} ${timeFormat}`,
       getValue: ({ takenDate, takenTime }) =>
         takenDate === null || takenTime === null ? null : toCellDate(takenDate, takenTime),
     },
     {
-      header: t('report.column.doseType'),
-      width: 12,
-      getValue: ({ scheduleId }) => (scheduleId === null ? texts.extra : texts.scheduled),
+      header: texts.extra,
+      width: 14,
+      getValue: ({ scheduleId }) => (scheduleId === null ? texts.yes : null),
     },
     {
-      header: t('report.column.scheduledAmount'),
-      width: 21,
-      getValue: ({ scheduleId, scheduledAmount }) =>
-        scheduleId === null ? null : toUnits(scheduledAmount),
+      header: t('report.column.correctedFrom'),
+      width: 20,
+      layout: 'number',
+      getValue: ({ amount, scheduledAmount }) =>
+        amount === scheduledAmount ? null : toUnits(scheduledAmount),
     },
   ];
 }

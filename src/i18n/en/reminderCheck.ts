@@ -38,12 +38,12 @@ export const reminderCheck = {
     },
     channel: {
       title: 'Dose reminders',
-      description: 'The notification category for doses',
+      description: 'Their own notification category',
       fix: 'Turn on dose reminders',
     },
     exactAlarms: {
       title: 'Exact alarms',
-      description: 'Makes reminders arrive on the minute',
+      description: 'Keeps reminders on the minute',
       fix: 'Allow exact alarms',
     },
   },
@@ -58,7 +58,7 @@ export const reminderCheck = {
   },
   test: {
     send: 'Send a test reminder',
-    sent: 'It arrives in {{count}} seconds. Lock your phone to see it as you would a real one.',
+    sent: 'Coming in {{count}} seconds. Try locking your phone.',
     helpTitle: 'Test didn’t arrive?',
     help: 'Check that Do Not Disturb, Focus and battery saving let Dosekeep through, and that the volume is up.',
   },

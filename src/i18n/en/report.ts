@@ -7,7 +7,7 @@ export const report = {
   records: 'Dose records',
   itemsNote:
     'Schedule, stock and days left are as of {{date}}. Adherence is the share of scheduled doses recorded as taken; extra doses do not count.',
-  autoNote: 'Auto-dose logged these at their scheduled time. Nobody confirmed them.',
+  autoNote: 'marks a dose that the app logged at its scheduled time, without anyone confirming it.',
   includesAuto: 'incl. auto',
   percent: '{{percent}}%',
   state: { active: 'Active', paused: 'Paused', deleted: 'Deleted' },
@@ -26,7 +26,7 @@ export const report = {
     until: 'until {{date}}',
   },
   record: {
-    scheduled: 'Scheduled',
+    yes: 'Yes',
     extra: 'Extra dose',
     takenAt: 'Taken at {{time}}',
     takenOn: 'Taken {{date}} at {{time}}',
@@ -36,6 +36,7 @@ export const report = {
   source: { user: 'In the app', notification: 'From a reminder' },
   column: {
     item: 'Item',
+    itemAndCategory: 'Item and category',
     kind: 'Type',
     categories: 'Category',
     state: 'State',
@@ -53,7 +54,6 @@ export const report = {
     details: 'Details',
     source: 'Recorded',
     takenAt: 'Taken at',
-    doseType: 'Dose',
-    scheduledAmount: 'Scheduled amount',
+    correctedFrom: 'Corrected from',
   },
 } as const;

@@ -3,7 +3,7 @@ export const settings = {
   reminders: {
     title: 'Reminders',
     private: 'Private reminders',
-    privateDescription: 'Keeps item names out of notifications',
+    privateDescription: 'Notifications hide item names',
     followUp: 'Follow-up',
     followUpDescription: 'A second reminder if a dose is still unmarked',
     followUpOff: 'Off',

@@ -10,22 +10,18 @@ import { StackHeader } from '../../components/StackHeader';
 import { TopicCard } from '../../components/TopicCard';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
-import { TEST_REMINDER_DELAY_SECONDS } from '../../store/reminderActions';
+import { useIsLargeText } from '../../theme';
 import { CoverageList } from './components/CoverageList';
 import { PermissionList } from './components/PermissionList';
 import { StatusCard } from './components/StatusCard';
 
 export function ReminderCheckScreen(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const status = useReminderStatus();
   const permissions = useAppState((state) => state.permissions);
-  const { sendTestReminder, showSnackbar } = useActions();
+  const { sendTestReminder } = useActions();
   const areRemindersSet = status === 'ready' || status === 'inexact';
-
-  function handleSend(): void {
-    void sendTestReminder();
-    showSnackbar({ message: t('reminderCheck.test.sent', { count: TEST_REMINDER_DELAY_SECONDS }) });
-  }
 
   return (
     <Screen
@@ -34,9 +30,9 @@ export function ReminderCheckScreen(): ReactElement {
         areRemindersSet && (
           <Button
             label={t('reminderCheck.test.send')}
-            icon={Send}
+            icon={isLargeText ? undefined : Send}
             variant={status === 'ready' ? 'primary' : 'tonal'}
-            onPress={handleSend}
+            onPress={() => void sendTestReminder()}
           />
         )
       }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ChoiceRow } from '../../../components/ChoiceRow';
@@ -11,7 +12,7 @@ import { WrapRow } from '../../../components/WrapRow';
 import { getItemState, type ExportableItem } from '../../../domain/exportRequest';
 import { isInCategory } from '../../../domain/item';
 import { useAppState } from '../../../hooks/useAppStore';
-import { useIsLargeText } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import type { ItemSelection } from '../useItemSelection';
 import { useRecordCountFormatter } from '../useRecordCountFormatter';
 
@@ -62,7 +63,10 @@ export function ItemSection({ items, selection }: ItemSectionProps): ReactElemen
 
   return (
     <>
-      <SectionHeader title={t('exportScreen.items.title')} trailing={bulkAction} />
+      <SectionHeader
+        title={t('exportScreen.items.title')}
+        trailing={<View style={styles.bulkAction}>{bulkAction}</View>}
+      />
       {categories.length > 0 && (
         <WrapRow role="radiogroup" aria-label={t('exportScreen.items.byCategory')}>
           {[allOption, ...categories].map(({ id, name, color }) => (
@@ -94,3 +98,6 @@ export function ItemSection({ items, selection }: ItemSectionProps): ReactElemen
     </>
   );
 }
+
+// The button's touch target overlaps the gaps around the heading instead of widening them.
+const styles = StyleSheet.create({ bulkAction: { marginVertical: -spacing.sm } });

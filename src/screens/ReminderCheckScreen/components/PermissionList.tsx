@@ -11,6 +11,7 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { WrapRow } from '../../../components/WrapRow';
 import { useActions } from '../../../hooks/useAppStore';
 import type { ReminderPermissions, SystemSetting } from '../../../platform/reminderScheduler';
 import { spacing, useIsLargeText } from '../../../theme';
@@ -42,6 +43,7 @@ export function PermissionList({
         .map(({ setting, icon, isOn }) => {
           const stateLabel = t(`reminderCheck.permissions.${isOn ? 'on' : 'off'}`);
           const tone = isOn ? 'accent' : 'danger';
+          const chip = <Chip label={stateLabel} icon={isOn ? Check : X} tone={tone} />;
           return (
             <View key={setting}>
               <ListRow
@@ -49,16 +51,14 @@ export function PermissionList({
                 description={t(`reminderCheck.permissions.${setting}.description`)}
                 icon={icon}
                 tone={tone}
-                value={isLargeText ? stateLabel : undefined}
-                trailing={
-                  !isLargeText && <Chip label={stateLabel} icon={isOn ? Check : X} tone={tone} />
-                }
+                trailing={!isLargeText && chip}
               />
+              {isLargeText && <WrapRow style={styles.underRow}>{chip}</WrapRow>}
               {!isOn && (
                 <Button
                   label={t(`reminderCheck.permissions.${setting}.fix`)}
                   onPress={() => void fixSetting(setting)}
-                  style={styles.fix}
+                  style={styles.underRow}
                 />
               )}
             </View>
@@ -68,4 +68,4 @@ export function PermissionList({
   );
 }
 
-const styles = StyleSheet.create({ fix: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({ underRow: { marginBottom: spacing.md } });

@@ -1,3 +1,0 @@
-declare module 'exceljs/dist/exceljs.bare.min.js' {
-  export { Workbook } from 'exceljs';
-}
