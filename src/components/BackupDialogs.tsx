@@ -30,6 +30,7 @@ export function BackupDialogs({ flow }: { flow: BackupFlow }): ReactElement | nu
     case 'confirmRestore':
       return (
         <Dialog
+          key={step.type}
           title={t('account.restoreDialog.title')}
           message={t('account.restoreDialog.message', { summary: formatSummary(step.backup) })}
           confirmLabel={t('account.restoreDialog.confirm')}
@@ -41,6 +42,7 @@ export function BackupDialogs({ flow }: { flow: BackupFlow }): ReactElement | nu
     case 'conflict':
       return (
         <Dialog
+          key={step.type}
           title={t('account.conflictDialog.title')}
           message={t('account.conflictDialog.message', { summary: formatSummary(step.backup) })}
           confirmLabel={t('account.restore')}

@@ -4,6 +4,8 @@ import { SNAPSHOT_TABLES, type SnapshotTable } from './snapshotTables';
 // Rows cross the native boundary as one JSON text a page, not as one object or binding a value.
 const ROWS_PER_PAGE = 2000;
 
+const BULK_WRITE_CACHE_KIB = 32_000;
+
 export type RowsByTable = ReadonlyMap<SnapshotTable, readonly SqlValue[][]>;
 
 /** Yields the rows in `rowid` order. Each page is a comma-separated list of JSON arrays. */
@@ -33,11 +35,25 @@ function insertPages(database: Database, table: SnapshotTable, rows: readonly Sq
   }
 }
 
+/** Indexes of random ids are written all over, which is twice as slow with the default 2 MB cache. */
+function runWithLargeCache(database: Database, task: () => void): void {
+  const previous = database.getFirstSync<{ cache_size: number }>('PRAGMA cache_size', []);
+  database.execSync(`PRAGMA cache_size = -${BULK_WRITE_CACHE_KIB}`);
+  try {
+    task();
+  } finally {
+    database.execSync(`PRAGMA cache_size = ${previous?.cache_size}`);
+  }
+}
+
 /** Keeps the order of the rows, and recomputes the cached quantities. Call it in a transaction. */
 export function replaceSnapshotTables(database: Database, rowsByTable: RowsByTable): void {
-  for (const { name } of [...SNAPSHOT_TABLES].reverse())
-    database.runSync(`DELETE FROM ${name}`, []);
-  for (const [table, rows] of rowsByTable) insertPages(database, table, rows);
+  runWithLargeCache(database, () => {
+    for (const { name } of [...SNAPSHOT_TABLES].reverse()) {
+      database.runSync(`DELETE FROM ${name}`, []);
+    }
+    for (const [table, rows] of rowsByTable) insertPages(database, table, rows);
+  });
   database.runSync(
     `UPDATE items SET quantity =
        (SELECT coalesce(sum(delta), 0) FROM stock_events WHERE itemId = items.id)`,

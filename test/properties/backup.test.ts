@@ -18,7 +18,7 @@ test('backup, then restore on another phone, is the identity', () =>
       const source = await startLinkedApp(server, { localTime: OPERATIONS_START_TIME });
       await runOperations(source, operations);
       await unwrapResult(source.actions.backUp());
-      await source.waitUntilIdle();
+      await source.actions.rescheduleReminders();
 
       const { now, timeZone } = source.platform.clock.read();
       const target = await startLinkedApp(server, { timeZone });

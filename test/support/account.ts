@@ -65,7 +65,8 @@ export function dumpUserData(app: HeadlessApp): Record<string, unknown> {
     ...tables
   } = app.dumpTables();
   const { hasCompletedOnboarding: _hasCompletedOnboarding, ...settings } = app.state.settings;
-  return { ...tables, settings };
+  const alertStates = app.selectRows('SELECT itemId, lastAlertedAt FROM refill_alert_states');
+  return { ...tables, refill_alert_states: alertStates, settings };
 }
 
 /** What a failed or cancelled action must leave as it was. */

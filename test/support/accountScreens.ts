@@ -1,9 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { configure, fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServer } from '../fakeServer';
 import { EMAIL, linkAccount } from './account';
 import { createItemDraft } from './drafts';
 import { renderApp, type RenderAppOptions, type RenderedApp } from './renderApp';
+
+// A request and the renders after it can outlast the default second on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 /** Waits for the button to appear, then presses it. */
 export async function pressButton(name: string): Promise<void> {

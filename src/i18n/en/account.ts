@@ -36,25 +36,23 @@ export const account = {
     action: 'Delete account',
     description: 'Also deletes your backup',
     title: 'Delete your account?',
-    message:
-      'The account {{email}} and its backup will be deleted for good. The data on this phone stays.',
+    message: 'Your account and its backup will be deleted for good. The data on this phone stays.',
     confirm: 'Delete account and backup',
     done: 'Account deleted',
   },
   link: {
     title: 'Link account',
     emailTitle: 'What’s your email?',
-    emailMessage:
-      'We’ll send you a code, so there is no password to remember. To restore a backup, use the same address as before.',
+    emailMessage: 'We’ll email you a code. To restore a backup, use the same address as before.',
     expiredMessage:
       'For your safety, we need to check your email again. Everything on this phone is still here.',
     emailLabel: 'Email address',
-    emailHint: 'Nothing is uploaded until you choose Back up now.',
+    emailHint: 'Your data is uploaded only when you back up.',
     sendCode: 'Send code',
     codeTitle: 'Check your email',
-    codeMessage: 'We sent a code to {{email}}. It works for 10 minutes.',
+    codeMessage: 'We sent a code to\n{{email}}',
     codeLabel: '6-digit code',
-    codeHint: 'Can’t find it? Look in your spam folder.',
+    codeHint: 'It works for 10 minutes. No email? Check your spam.',
     incompleteCode: 'Enter all 6 digits',
     verify: 'Verify code',
     resend: 'Resend code',
@@ -74,9 +72,9 @@ export const account = {
     confirm: 'Replace this phone’s data',
   },
   conflictDialog: {
-    title: 'Your account has a different backup',
+    title: 'Different backup found',
     message:
-      'Backup made: {{summary}}\n\nRestore it to this phone, or replace it for good with what is on this phone now.',
+      'Backup made: {{summary}}\n\nRestore it over this phone’s data, or replace it for good.',
     replace: 'Replace backup',
   },
   progress: {
@@ -94,7 +92,7 @@ export const account = {
   },
   lookup: {
     title: 'Look up name',
-    subtitle: 'Fills in the name only. Check it against the pack.',
+    subtitle: 'Check the name against the pack.',
     label: 'Medicine or supplement',
     prompt: 'Type the first few letters of a name or brand.',
     searching: 'Searching…',

@@ -55,7 +55,7 @@ export function AccountRemovalRows({ link, onError }: AccountRemovalRowsProps): 
       {removal && (
         <Dialog
           title={t(`account.${removal}.title`)}
-          message={t(`account.${removal}.message`, { email: link.email })}
+          message={t(`account.${removal}.message`)}
           confirmLabel={t(`account.${removal}.confirm`)}
           isDestructive={removal === 'delete'}
           isLoading={isRemoving}

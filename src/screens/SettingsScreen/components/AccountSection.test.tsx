@@ -31,7 +31,7 @@ test('Restore in the conflict choice restores after a confirmation', async () =>
   await backUpOtherPhone(server);
   const { store } = await renderLinkedSettings(server);
   await pressButton('Back up now');
-  await screen.findByRole('heading', { name: 'Your account has a different backup' });
+  await screen.findByRole('heading', { name: 'Different backup found' });
   await pressButton('Restore');
   await pressButton('Replace this phone’s data');
   await findAlert('Your backup has been restored');

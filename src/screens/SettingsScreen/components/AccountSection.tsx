@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +18,10 @@ import { createThemedStyles, spacing } from '../../../theme';
 import { AccountCard } from './AccountCard';
 import { AccountRemovalRows } from './AccountRemovalRows';
 
-function LinkPrompt({ expiredEmail }: { expiredEmail?: string }): ReactElement {
+function LinkPrompt({
+  expiredEmail,
+  children,
+}: PropsWithChildren<{ expiredEmail?: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const state = expiredEmail ? 'expired' : 'unlinked';
@@ -29,6 +32,7 @@ function LinkPrompt({ expiredEmail }: { expiredEmail?: string }): ReactElement {
       title={t(`account.${state}.title`)}
       message={t(`account.${state}.message`, { email: expiredEmail ?? '' })}
     >
+      {children}
       <Button
         label={t('account.link.title')}
         variant="tonal"
@@ -38,7 +42,11 @@ function LinkPrompt({ expiredEmail }: { expiredEmail?: string }): ReactElement {
   );
 }
 
-function BackupCard({ link, flow }: { link: AccountLink; flow: BackupFlow }): ReactElement {
+function BackupCard({
+  link,
+  flow,
+  children,
+}: PropsWithChildren<{ link: AccountLink; flow: BackupFlow }>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatSummary = useBackupSummary();
@@ -52,6 +60,7 @@ function BackupCard({ link, flow }: { link: AccountLink; flow: BackupFlow }): Re
       title={link.email}
       message={summary ? t('account.lastBackup', { summary }) : t('account.neverBackedUp')}
     >
+      {children}
       <View style={styles.buttons}>
         <Button label={t('account.backUpNow')} onPress={flow.backUp} style={styles.button} />
         <Button
@@ -67,14 +76,16 @@ function BackupCard({ link, flow }: { link: AccountLink; flow: BackupFlow }): Re
 
 function LinkedAccount({ link }: { link: AccountLink }): ReactElement {
   const flow = useBackupFlow();
+  const banner = flow.step.type === 'failed' && <RequestErrorBanner error={flow.step.error} />;
   return (
     <>
       {link.isExpired ? (
-        <LinkPrompt expiredEmail={link.email} />
+        <LinkPrompt expiredEmail={link.email}>{banner}</LinkPrompt>
       ) : (
-        <BackupCard link={link} flow={flow} />
+        <BackupCard link={link} flow={flow}>
+          {banner}
+        </BackupCard>
       )}
-      {flow.step.type === 'failed' && <RequestErrorBanner error={flow.step.error} />}
       <AccountRemovalRows link={link} onError={flow.fail} />
       <BackupDialogs flow={flow} />
     </>
