@@ -15,7 +15,7 @@ interface EmptyStateProps {
   message: string;
   /** Replaces the illustration with a tile, for a panel that has half the screen. */
   isCompact?: boolean;
-  action?: { label: string; icon?: LucideIcon; variant?: 'primary' | 'tonal'; onPress(): void };
+  action?: { label: string; icon?: LucideIcon; onPress(): void };
 }
 
 /** Centers itself in the free space of a scroll container. */

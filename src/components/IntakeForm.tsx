@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isIntakeInFuture, type Intake } from '../domain/doseTransition';
 import type { Unit } from '../domain/item';
@@ -8,9 +8,10 @@ import { parseAmount, toUnits, type Hundredths } from '../domain/quantity';
 import { useAppState } from '../hooks/useAppStore';
 import { useFormatter } from '../hooks/useFormatter';
 import { useStockAfterDose } from '../hooks/useStockAfterDose';
-import { createThemedStyles, spacing } from '../theme';
+import { spacing } from '../theme';
 import { Button } from './Button';
 import { DateTimeField } from './DateTimeField';
+import { EqualColumns } from './EqualColumns';
 import { TextField } from './TextField';
 
 interface IntakeFormProps {
@@ -31,7 +32,6 @@ export function IntakeForm({
   onSubmit,
 }: IntakeFormProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatNumber } = useFormatter();
   const describeStock = useStockAfterDose();
   const clock = useAppState((state) => state.clock);
@@ -61,14 +61,13 @@ export function IntakeForm({
         hint={amount !== null && stock !== null ? describeStock(stock - amount, unit) : undefined}
         error={isSubmitted && 'error' in parsed ? t(`common.quantityError.${parsed.error}`) : null}
       />
-      <View style={styles.row}>
+      <EqualColumns>
         <DateTimeField
           mode="date"
           label={t('dose.intake.date')}
           value={at.date}
           maximumDate={today}
           onChange={(date) => setAt({ ...at, date })}
-          style={styles.column}
         />
         <DateTimeField
           mode="time"
@@ -76,17 +75,11 @@ export function IntakeForm({
           value={at.time}
           onChange={(time) => setAt({ ...at, time })}
           error={isInFuture ? t('dose.intake.futureError') : null}
-          style={styles.column}
         />
-      </View>
+      </EqualColumns>
       <Button label={submitLabel} onPress={submit} style={styles.submit} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText }) => ({
-  form: { gap: spacing.md },
-  row: { flexDirection: isLargeText ? 'column' : 'row', gap: spacing.md },
-  column: isLargeText ? {} : { flex: 1 },
-  submit: { marginTop: spacing.sm },
-}));
+const styles = StyleSheet.create({ form: { gap: spacing.md }, submit: { marginTop: spacing.sm } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useSnackbarLifecycle } from '../hooks/useSnackbarLifecycle';
 import { spacing } from '../theme';
 import { createOverlayStack, OverlayStackContext } from './overlayStack';
 import { Snackbar } from './Snackbar';
@@ -12,6 +13,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [stack] = useState(createOverlayStack);
   const overlays = [...useStore(stack)];
   const insets = useSafeAreaInsets();
+  useSnackbarLifecycle();
   return (
     <OverlayStackContext value={stack}>
       <View aria-hidden={overlays.length > 0} collapsable={false} style={styles.content}>

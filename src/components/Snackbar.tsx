@@ -1,35 +1,22 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useActions, useAppState } from '../hooks/useAppStore';
-import type { Snackbar as SnackbarContent } from '../store/appState';
 import { createThemedStyles, FLOATING_SHADOW, radii, sizes, spacing, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const DURATION_MS = 8000;
-
 /** Shows the store's snackbar. `Screen` and `OverlayHost` decide where. */
 export function Snackbar(): ReactElement | null {
   const content = useAppState((state) => state.snackbar);
-  return content && <VisibleSnackbar content={content} />;
-}
-
-function VisibleSnackbar({ content }: { content: SnackbarContent }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { hideSnackbar } = useActions();
+  if (!content) return null;
   const { message, action } = content;
-  useAnnouncement(message);
-
-  useEffect(() => {
-    const timer = setTimeout(hideSnackbar, DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [content, hideSnackbar]);
 
   return (
     <View style={styles.snackbar}>

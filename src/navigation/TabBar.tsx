@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const color = isSelected ? 'accent' : 'secondary';
         const selectTab = (): void => {
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(name, route.params);
+          if (!isSelected) navigation.navigate(name);
         };
         return (
           <Touchable

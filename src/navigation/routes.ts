@@ -37,7 +37,6 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
 
 declare global {
   // React Navigation reads this global interface to type `useNavigation`.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}

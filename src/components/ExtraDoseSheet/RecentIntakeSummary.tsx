@@ -6,7 +6,8 @@ import type { Unit } from '../../domain/item';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RecentIntake } from '../../store/queries';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii } from '../../theme';
+import { EqualColumns } from '../EqualColumns';
 import { Text } from '../Text';
 
 interface RecentIntakeSummaryProps {
@@ -46,7 +47,7 @@ export function RecentIntakeSummary({
   ];
 
   return (
-    <View style={styles.row}>
+    <EqualColumns>
       {facts.map(({ label, value, note }) => (
         <View key={label} accessible style={styles.fact}>
           <Text variant="caption" color="secondary">
@@ -60,14 +61,13 @@ export function RecentIntakeSummary({
           ) : null}
         </View>
       ))}
-    </View>
+    </EqualColumns>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
-  row: { flexDirection: isLargeText ? 'column' : 'row', gap: spacing.md },
+const useStyles = createThemedStyles(({ colors }) => ({
   fact: {
-    flex: isLargeText ? undefined : 1,
+    flexGrow: 1,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radii.input,

@@ -38,11 +38,11 @@ export const today = {
       title: 'Dose reminders are blocked',
       message: 'Turn on “Dose reminders” in your phone’s notification settings.',
     },
-    exactAlarms: {
+    inexact: {
       title: 'Reminders may come late',
       message: 'Allow “Alarms & reminders” so that they arrive on the minute.',
     },
-    syncFailed: {
+    failed: {
       title: 'Some reminders couldn’t be set',
       message: 'Dosekeep will keep trying. Tap to check them.',
     },

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { BackToTodayFab } from '../../components/BackToTodayFab';
@@ -6,8 +6,8 @@ import { HorizontalSwipe } from '../../components/HorizontalSwipe';
 import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { addMonths, getMonthRange } from '../../domain/localDate';
-import type { LocalDate } from '../../domain/time';
 import { useAppState } from '../../hooks/useAppStore';
+import { useDateSelection } from '../../hooks/useDateSelection';
 import { useDaySummaries } from '../../hooks/useDayDoses';
 import { usePanelContentStyle } from '../../hooks/usePanelContentStyle';
 import { Legend } from './components/Legend';
@@ -17,19 +17,12 @@ import { SelectedDay } from './components/SelectedDay';
 
 export function CalendarScreen(): ReactElement {
   const today = useAppState((state) => state.today);
-  // `null` follows today across midnight.
-  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
-  const date = chosenDate ?? today;
+  const [date, selectDate] = useDateSelection();
   const month = getMonthRange(date);
   const days = useDaySummaries(month);
   const currentMonthStart = getMonthRange(today).from;
   const isCurrentMonth = month.from === currentMonthStart;
   const panelStyle = usePanelContentStyle({ hasFab: !isCurrentMonth });
-
-  const selectDate = useCallback(
-    (selectedDate: LocalDate): void => setChosenDate(selectedDate === today ? null : selectedDate),
-    [today],
-  );
 
   function changeMonth(step: 1 | -1): void {
     const firstDate = addMonths(month.from, step);

@@ -93,6 +93,13 @@ describe('the selected day', () => {
     expect(getButton('Vitamin D, 08:00, 1 tablet, Unmarked')).toBeOnTheScreen();
   });
 
+  it('leaves an earlier day at midnight', async () => {
+    const app = await renderWithItems([{}]);
+    await app.press(/12 January/, 'radio');
+    await app.setTime('2027-01-15 00:00');
+    expect(screen.getByRole('radio', { name: /15 January/ })).toBeChecked();
+  });
+
   it('returns to today from another day', async () => {
     const app = await renderWithItems([{}]);
     await app.press(/12 January/, 'radio');

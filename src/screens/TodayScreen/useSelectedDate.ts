@@ -1,26 +1,19 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 
-import type { LocalDate } from '../../domain/time';
 import { useAppState } from '../../hooks/useAppStore';
-import type { TabScreenProps } from '../../navigation/routes';
+import { useDateSelection, type DateSelection } from '../../hooks/useDateSelection';
+import type { TabParamList, TabScreenProps } from '../../navigation/routes';
 
-/**
- * The date is the route's parameter, so a tapped reminder can set it. It returns to today at
- * midnight and when the tab is pressed again, so that a dose is not marked on the wrong day.
- */
-export function useSelectedDate({
-  navigation,
-  route,
-}: TabScreenProps<'Today'>): [LocalDate, (date: LocalDate) => void] {
+/** A tapped reminder selects its date through the route. Pressing the tab again selects today. */
+export function useSelectedDate({ navigation, route }: TabScreenProps<'Today'>): DateSelection {
   const today = useAppState((state) => state.today);
-  const previousToday = useRef(today);
-  const selectDate = useCallback((date: LocalDate) => navigation.setParams({ date }), [navigation]);
+  const [date, selectDate] = useDateSelection();
 
-  useEffect(() => {
-    if (previousToday.current === today) return;
-    previousToday.current = today;
-    selectDate(today);
-  }, [today, selectDate]);
+  const [appliedParams, setAppliedParams] = useState<TabParamList['Today']>();
+  if (route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    if (route.params?.date) selectDate(route.params.date);
+  }
 
   useEffect(
     () =>
@@ -30,5 +23,5 @@ export function useSelectedDate({
     [navigation, today, selectDate],
   );
 
-  return [route.params?.date ?? today, selectDate];
+  return [date, selectDate];
 }

@@ -23,7 +23,6 @@ export function NothingDue({ date, onSelectDate }: NothingDueProps): ReactElemen
         nextDose
           ? {
               label: t('today.nothingDue.action'),
-              variant: 'tonal',
               onPress: () => onSelectDate(nextDose.date),
             }
           : undefined

@@ -6,15 +6,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
-import type { AppState } from '../../../store/appState';
+import { useReminderStatus, type ReminderStatus } from '../../../hooks/useReminderStatus';
+import type { ReminderPermissions } from '../../../platform/reminderScheduler';
 
-type ReminderProblem = 'denied' | 'undetermined' | 'channel' | 'syncFailed' | 'exactAlarms';
+type ReminderProblem = 'denied' | 'undetermined' | 'channel' | 'failed' | 'inexact';
 
-function findWorstProblem({ permissions, hasReminderError }: AppState): ReminderProblem | null {
-  if (permissions && permissions.notifications !== 'granted') return permissions.notifications;
-  if (permissions?.isChannelEnabled === false) return 'channel';
-  if (hasReminderError) return 'syncFailed';
-  return permissions?.canScheduleExactAlarms === false ? 'exactAlarms' : null;
+function getProblem(
+  status: ReminderStatus,
+  notifications: ReminderPermissions['notifications'],
+): ReminderProblem | null {
+  if (status === 'blocked') return notifications === 'granted' ? 'channel' : notifications;
+  return status === 'failed' || status === 'inexact' ? status : null;
 }
 
 /** Says what keeps reminders from firing, and leads to the fix. It cannot be dismissed. */
@@ -22,17 +24,18 @@ export function ReminderBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requestPermission, openSystemSetting } = useActions();
-  const problem = useAppState(findWorstProblem);
+  const notifications = useAppState((state) => state.permissions?.notifications ?? 'undetermined');
+  const problem = getProblem(useReminderStatus(), notifications);
   if (!problem) return null;
 
   const fixes: Record<ReminderProblem, () => void> = {
     denied: () => void openSystemSetting('notifications'),
     undetermined: () => void requestPermission(),
     channel: () => void openSystemSetting('channel'),
-    exactAlarms: () => void openSystemSetting('exactAlarms'),
-    syncFailed: () => navigation.navigate('ReminderCheck'),
+    inexact: () => void openSystemSetting('exactAlarms'),
+    failed: () => navigation.navigate('ReminderCheck'),
   };
-  const isOnlyLate = problem === 'exactAlarms';
+  const isOnlyLate = problem === 'inexact';
   return (
     <Banner
       tone={isOnlyLate ? 'warning' : 'danger'}
