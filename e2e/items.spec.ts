@@ -136,9 +136,8 @@ test('dragging an item reorders the list', async ({ page, preview }) => {
   const { x, y, width, height } = (await cards.first().boundingBox())!;
 
   await page.mouse.move(x + width - 20, y + 38);
-  // The card lifts in a state update, so the pointer rests before it moves.
   await page.mouse.down();
-  await page.waitForTimeout(500);
+  await expect(cards.first().locator('..')).not.toHaveCSS('box-shadow', 'none');
   await page.mouse.move(x + width - 20, y + 38 + height * 1.2, { steps: 20 });
   await page.mouse.up();
 

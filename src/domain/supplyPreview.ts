@@ -17,13 +17,13 @@ export type SupplyPreview =
 
 const supplySchema = z.object({ quantity: quantityField, schedules: z.array(scheduleSchema) });
 
-/** How long the stock in the editor will last; `null` without doses, or while an input is invalid. */
+/** How long the stock in the editor will last; `null` without stock or doses, or while an input is invalid. */
 export function previewSupply(
   values: Pick<ItemFormValues, 'quantity' | 'schedules'>,
   clock: ClockReading,
 ): SupplyPreview | null {
   const { data } = supplySchema.safeParse(values);
-  if (!data) return null;
+  if (!data || data.quantity === 0) return null;
   const { quantity } = data;
   const today = getToday(clock);
   const dayCount = getDaysLeft(quantity, data.schedules, today);

@@ -2,7 +2,6 @@ import type { Hundredths } from '../../domain/quantity';
 import { DAY_MS, type Instant } from '../../domain/time';
 import type { StockLevel } from '../../store/queries';
 
-const MIN_FUTURE_MS = 10 * DAY_MS;
 const MAX_FUTURE_MS = 60 * DAY_MS;
 
 /** Fractions of the plot area. `y` is 0 at no stock and 1 at the highest level. */
@@ -30,7 +29,7 @@ export function layOutStockChart(
   const last = levels.at(-1);
   if (!first || !last) return null;
   const remainingMs = runsOutAt !== null && runsOutAt > last.at ? runsOutAt - last.at : 0;
-  const futureMs = remainingMs && Math.min(Math.max(remainingMs, MIN_FUTURE_MS), MAX_FUTURE_MS);
+  const futureMs = Math.min(remainingMs, MAX_FUTURE_MS);
   const from = first.at;
   const to = last.at + futureMs;
   const highest = Math.max(...levels.map(({ quantity }) => quantity));
@@ -40,7 +39,6 @@ export function layOutStockChart(
     x: (at - from) / (to - from),
     y: Math.max(0, quantity) / highest,
   });
-  const projectedMs = Math.min(remainingMs, futureMs);
   return {
     from,
     to,
@@ -49,9 +47,6 @@ export function layOutStockChart(
       toPoint(at, quantity),
     ]),
     current: toPoint(last.at, last.quantity),
-    projection:
-      remainingMs > 0
-        ? toPoint(last.at + projectedMs, last.quantity * (1 - projectedMs / remainingMs))
-        : null,
+    projection: remainingMs > 0 ? toPoint(to, last.quantity * (1 - futureMs / remainingMs)) : null,
   };
 }

@@ -127,7 +127,13 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   card: { paddingTop: spacing.md },
   doseRow: isLargeText
     ? { gap: spacing.sm }
-    : { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -spacing.xs },
+    : {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        rowGap: spacing.sm,
+        marginRight: -spacing.xs,
+      },
   timeButton: { flexGrow: 1, justifyContent: 'center' },
   timeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   repeatRow: {

@@ -125,7 +125,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   content: { gap: spacing.md, padding: 14 },
   row: isLargeText
     ? { gap: spacing.xs, paddingRight: spacing.xl }
-    : { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.xl },
+    : { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingRight: spacing.xl },
   texts: { flex: isLargeText ? undefined : 1, gap: spacing.xxs },
   supplyBar: { flexGrow: 1, minWidth: '30%' },
   handle: {

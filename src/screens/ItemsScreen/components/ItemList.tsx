@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
@@ -7,6 +7,12 @@ import type { ItemSummary } from '../../../domain/forecast';
 import { useActions, usePlatform } from '../../../hooks/useAppStore';
 import { usePanelContentStyle } from '../../../hooks/usePanelContentStyle';
 import { ItemCard, type MoveAction } from './ItemCard';
+
+/**
+ * The list's pan gesture and its scroll view compete for a touch, and the first to activate cancels
+ * the other. The pan must win once a card is lifted, and lose otherwise.
+ */
+const PAN_ACTIVATION_DISTANCE = { dragging: 1, idle: 20 };
 
 interface ItemListProps {
   items: ItemSummary[];
@@ -18,6 +24,7 @@ export function ItemList({ items, onOpenItem }: ItemListProps): ReactElement {
   const { reorderItems } = useActions();
   const { playHapticTick } = usePlatform();
   const contentStyle = usePanelContentStyle({ hasFab: true });
+  const [isDragging, setIsDragging] = useState(false);
 
   /** Returns whether the order changed. */
   function moveItem(from: number, to: number): boolean {
@@ -57,8 +64,15 @@ export function ItemList({ items, onOpenItem }: ItemListProps): ReactElement {
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
-      onDragBegin={() => playHapticTick()}
-      onDragEnd={({ from, to }) => moveItem(from, to)}
+      activationDistance={PAN_ACTIVATION_DISTANCE[isDragging ? 'dragging' : 'idle']}
+      onDragBegin={() => {
+        setIsDragging(true);
+        playHapticTick();
+      }}
+      onDragEnd={({ from, to }) => {
+        setIsDragging(false);
+        moveItem(from, to);
+      }}
       containerStyle={styles.list}
       contentContainerStyle={[contentStyle, styles.content]}
     />
