@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Platform } from '../platform/platform';
+import { createAccountActions, type AccountActions } from './accountActions';
 import type { AppState } from './appState';
 import { createDoseActions, type DoseActions } from './doseActions';
 import { createItemActions, type ItemActions } from './itemActions';
@@ -10,7 +11,8 @@ import { createReminderActions, type ReminderActions } from './reminderActions';
 import { createStoreCore } from './storeCore';
 import { createViewActions, type ViewActions } from './viewActions';
 
-export type AppActions = DoseActions &
+export type AppActions = AccountActions &
+  DoseActions &
   ItemActions &
   LifecycleActions &
   LookupActions &
@@ -30,6 +32,7 @@ export function createAppStore(platform: Platform): AppStore {
     state: core.state,
     platform,
     actions: {
+      ...createAccountActions(core),
       ...createDoseActions(core),
       ...createItemActions(core),
       ...createLifecycleActions(core),

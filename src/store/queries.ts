@@ -1,3 +1,5 @@
+import { selectAccountLink } from '../db/backupMeta';
+import type { AccountLink } from '../domain/account';
 import type { DaySummary } from '../domain/daySummary';
 import type { Dose } from '../domain/dose';
 import { forecastStock, type StockForecast } from '../domain/forecast';
@@ -36,6 +38,7 @@ export interface Queries {
   listStockLevels(item: Item, dayCount: number): StockLevel[];
   getLastRefillAmount(itemId: string): Hundredths | null;
   listRestockEntries(untilDate: LocalDate): RestockEntry[];
+  getAccountLink(): AccountLink | null;
 }
 
 export function createQueries(overview: Overview): Queries {
@@ -49,5 +52,6 @@ export function createQueries(overview: Overview): Queries {
     listStockLevels: (...args) => listStockLevels(overview, ...args),
     getLastRefillAmount: (itemId) => getLastRefillAmount(overview, itemId),
     listRestockEntries: (untilDate) => listRestockEntries(overview, untilDate),
+    getAccountLink: () => selectAccountLink(overview.database),
   };
 }
