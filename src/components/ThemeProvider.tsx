@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
-import { useAppState } from '../hooks/useAppStore';
+import { useAppState, usePlatform } from '../hooks/useAppStore';
 import { createTheme, ThemeContext } from '../theme/theme';
 import { resolveTextScale } from '../theme/typography';
 
@@ -12,6 +12,8 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const textSize = useAppState((state) => state.settings.textSize);
   const deviceColorScheme = useColorScheme();
   const { fontScale } = useWindowDimensions();
+  const platform = usePlatform();
+  useEffect(() => platform.setNativeColorScheme(colorScheme), [platform, colorScheme]);
 
   const isDark = (colorScheme === 'system' ? deviceColorScheme : colorScheme) === 'dark';
   const textScale = resolveTextScale(textSize, fontScale);

@@ -1,7 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
-import type { RegionalFormat } from '../domain/settings';
+import type { RegionalFormat, Settings } from '../domain/settings';
 import type { ClockReading, LocalDate } from '../domain/time';
 import type { Database } from './database';
 import type { ReminderScheduler } from './reminderScheduler';
@@ -70,5 +70,7 @@ export interface Platform {
   /** Returns a random UUID. */
   createId(): string;
   playHapticTick(): void;
+  /** Applies the theme setting to the system's own keyboards, pickers and share sheets. */
+  setNativeColorScheme(colorScheme: Settings['colorScheme']): void;
   appVersion: string;
 }
