@@ -38,7 +38,7 @@ export interface Dose
 
 export type RecordsByDoseId = ReadonlyMap<string, DoseRecord>;
 
-export function getDoseId({ id, scheduleId, localDate }: DoseRecord): string {
+function getDoseId({ id, scheduleId, localDate }: DoseRecord): string {
   return scheduleId === null ? id : formatOccurrenceId({ scheduleId, localDate });
 }
 

@@ -7,7 +7,7 @@ import type { Reminder, ReminderCandidates } from './reminderPlan';
 import { DAY_MS, MINUTE_MS, type ClockReading, type Instant } from './time';
 import { getToday } from './timeZone';
 
-export const REMINDER_WINDOW_DAYS = 7;
+const REMINDER_WINDOW_DAYS = 7;
 
 export const SNOOZE_MINUTES = [10, 30, 60] as const;
 export type SnoozeMinutes = (typeof SNOOZE_MINUTES)[number];
