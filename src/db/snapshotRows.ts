@@ -24,18 +24,21 @@ export function* selectJsonPages(database: Database, table: SnapshotTable): Gene
   }
 }
 
+/** Materializing a page as `jsonb` parses each row once, rather than once a column. */
 function insertPages(database: Database, table: SnapshotTable, rows: readonly SqlValue[][]): void {
   const columns = Object.keys(table.columns);
   const values = columns.map((_, index) => `value ->> ${index}`);
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_PAGE) {
     database.runSync(
-      `INSERT INTO ${table.name} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
+      `INSERT INTO ${table.name} (${columns.join(', ')})
+       WITH page AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+       SELECT ${values.join(', ')} FROM page`,
       [JSON.stringify(rows.slice(offset, offset + ROWS_PER_PAGE))],
     );
   }
 }
 
-/** Indexes of random ids are written all over, which is twice as slow with the default 2 MB cache. */
+/** Bulk writes to an index of random ids keep evicting pages from the default 2 MB cache. */
 function runWithLargeCache(database: Database, task: () => void): void {
   const previous = database.getFirstSync<{ cache_size: number }>('PRAGMA cache_size', []);
   database.execSync(`PRAGMA cache_size = -${BULK_WRITE_CACHE_KIB}`);
