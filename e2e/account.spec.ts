@@ -4,16 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function completeOnboarding(page: Page): Promise<void> {
-  await pressButton(page, 'Skip');
-  await pressButton(page, 'I understand');
-  await pressButton(page, 'Allow reminders');
-}
+import { completeOnboarding, pressButton } from './support/screens';
 
 async function linkAccount(page: Page, backend: Backend, email: string): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
