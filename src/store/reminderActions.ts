@@ -2,7 +2,7 @@ import { i18n } from '../i18n/i18n';
 import type { SystemSetting } from '../platform/reminderScheduler';
 import type { StoreCore } from './storeCore';
 
-export const TEST_REMINDER_DELAY_SECONDS = 5;
+const TEST_REMINDER_DELAY_SECONDS = 5;
 
 /** None of these rejects. The outcome shows in `permissions` and `hasReminderError`. */
 export interface ReminderActions {
