@@ -6,9 +6,6 @@ import { createDoseColumns } from './doseColumns';
 import { createItemColumns } from './itemColumns';
 import { addSheet } from './sheet';
 
-/** The fastest level that compresses. The zip library is plain JavaScript. */
-const COMPRESSION_LEVEL = 1;
-
 /** Builds an .xlsx file with one sheet of items and one of dose records. */
 export async function buildWorkbook(
   report: Report,
@@ -29,8 +26,8 @@ export async function buildWorkbook(
     await onBatch(records.length);
   }
 
-  const buffer = await workbook.xlsx.writeBuffer({
-    zip: { compression: 'DEFLATE', compressionOptions: { level: COMPRESSION_LEVEL } },
-  });
+  // Writing cannot yield, and compressing in JavaScript nearly doubles the time for which it blocks.
+  // Uncompressed, a record takes about 400 bytes.
+  const buffer = await workbook.xlsx.writeBuffer({ zip: { compression: 'STORE' } });
   return new Uint8Array(buffer);
 }

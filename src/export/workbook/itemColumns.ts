@@ -44,8 +44,10 @@ export function createItemColumns(report: Report, formatter: Formatter): SheetCo
     },
     {
       header: t('report.column.stock'),
-      width: 11,
+      width: 17,
       layout: 'number',
+      // The second section shows a negative stock in the app's words.
+      numberFormat: `General;"${t('common.recount')}"`,
       getValue: ({ state, quantity }) => (state === 'deleted' ? null : toUnits(quantity)),
     },
     {

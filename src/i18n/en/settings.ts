@@ -16,7 +16,7 @@ export const settings = {
     hourCycle: 'Time format',
     weekStart: 'Week starts',
     option: {
-      system: 'Same as phone',
+      system: 'System',
       light: 'Light',
       dark: 'Dark',
       standard: 'Standard',
@@ -68,7 +68,7 @@ export const settings = {
     topics: {
       device: {
         title: 'On this phone',
-        text: 'Items, schedules, dose records, stock history, categories and settings are stored here. Reminders are set by the phone itself. Deleting the app deletes all of it.',
+        text: 'Items, schedules, dose records, stock history, categories and settings are stored here. Reminders are set by the phone itself. Deleting the app deletes all of it. An iPhone’s own iCloud backup can include a copy.',
       },
       backup: {
         title: 'What a backup sends',

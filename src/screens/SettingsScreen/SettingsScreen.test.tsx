@@ -26,7 +26,7 @@ test.each([
 test('every appearance setting follows the phone by default', async () => {
   await renderOnSettings();
 
-  expect(screen.getAllByRole('button', { name: /, Same as phone$/ })).toHaveLength(4);
+  expect(screen.getAllByRole('button', { name: /, System$/ })).toHaveLength(4);
 });
 
 test('the theme applies at once', async () => {
