@@ -4,6 +4,7 @@ import type { Platform } from '../platform/platform';
 import { createAccountActions, type AccountActions } from './accountActions';
 import type { AppState } from './appState';
 import { createDoseActions, type DoseActions } from './doseActions';
+import { createExportActions, type ExportActions } from './exportActions';
 import { createItemActions, type ItemActions } from './itemActions';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
 import { createLookupActions, type LookupActions } from './lookupActions';
@@ -13,6 +14,7 @@ import { createViewActions, type ViewActions } from './viewActions';
 
 export type AppActions = AccountActions &
   DoseActions &
+  ExportActions &
   ItemActions &
   LifecycleActions &
   LookupActions &
@@ -34,6 +36,7 @@ export function createAppStore(platform: Platform): AppStore {
     actions: {
       ...createAccountActions(core),
       ...createDoseActions(core),
+      ...createExportActions(core),
       ...createItemActions(core),
       ...createLifecycleActions(core),
       ...createLookupActions(core),

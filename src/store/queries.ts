@@ -2,6 +2,7 @@ import { selectAccountLink } from '../db/backupMeta';
 import type { AccountLink } from '../domain/account';
 import type { DaySummary } from '../domain/daySummary';
 import type { Dose } from '../domain/dose';
+import type { ExportableItem } from '../domain/exportRequest';
 import { forecastStock, type StockForecast } from '../domain/forecast';
 import type { Item, ItemWithRelations } from '../domain/item';
 import type { Hundredths } from '../domain/quantity';
@@ -13,6 +14,7 @@ import {
   listDoses,
   type RecentIntake,
 } from '../services/queries/doseQueries';
+import { listExportableItems } from '../services/queries/exportQueries';
 import type { Overview } from '../services/queries/overview';
 import {
   getLastRefillAmount,
@@ -38,6 +40,9 @@ export interface Queries {
   listStockLevels(item: Item, dayCount: number): StockLevel[];
   getLastRefillAmount(itemId: string): Hundredths | null;
   listRestockEntries(untilDate: LocalDate): RestockEntry[];
+  listExportableItems(range: DateRange): ExportableItem[];
+  /** Deleted items count, since their records can still be exported. */
+  hasAnyItem(): boolean;
   getAccountLink(): AccountLink | null;
 }
 
@@ -52,6 +57,8 @@ export function createQueries(overview: Overview): Queries {
     listStockLevels: (...args) => listStockLevels(overview, ...args),
     getLastRefillAmount: (itemId) => getLastRefillAmount(overview, itemId),
     listRestockEntries: (untilDate) => listRestockEntries(overview, untilDate),
+    listExportableItems: (range) => listExportableItems(overview, range),
+    hasAnyItem: () => overview.allItems.length > 0,
     getAccountLink: () => selectAccountLink(overview.database),
   };
 }
