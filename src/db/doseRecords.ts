@@ -26,6 +26,14 @@ export function selectRecordsSince(database: Database, from: LocalDate): DoseRec
   return selectRecords(database, 'localDate >= ?', [from]);
 }
 
+export function selectOccurrenceKeys(database: Database, { from, to }: DateRange): OccurrenceKey[] {
+  return database.getAllSync(
+    `SELECT scheduleId, localDate FROM dose_records
+     WHERE localDate BETWEEN ? AND ? AND scheduleId IS NOT NULL`,
+    [from, to],
+  );
+}
+
 export function selectRecordById(database: Database, id: string): DoseRecord | undefined {
   return selectRecords(database, 'id = ?', [id])[0];
 }

@@ -35,15 +35,22 @@ type RecordSubject = Pick<
 
 function createRecord(item: Item, subject: RecordSubject): DoseRecord {
   return {
-    ...subject,
-    ...UNKNOWN_INTAKE_TIME,
+    id: subject.id,
     itemId: item.id,
     itemNameSnapshot: item.name,
     unit: item.unit,
+    scheduleId: subject.scheduleId,
+    localDate: subject.localDate,
+    timeOfDay: subject.timeOfDay,
+    scheduledAt: subject.scheduledAt,
     scheduledAmount: subject.amount,
+    amount: subject.amount,
     status: 'unmarked',
     source: null,
     recordedAt: null,
+    takenAt: null,
+    takenDate: null,
+    takenTime: null,
     autoBlocked: false,
     autoLogged: false,
   };

@@ -7,7 +7,7 @@ import {
 } from './time';
 
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-const dayStartOffsets = new Map<string, number>();
+const dayStartOffsetsByZone = new Map<string, Map<number, number>>();
 
 function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByZone.get(timeZone);
@@ -45,11 +45,11 @@ function readOffset(instant: Instant, timeZone: string): number {
 }
 
 function getDayStartOffset(utcDayIndex: number, timeZone: string): number {
-  const key = `${timeZone} ${utcDayIndex}`;
-  let offset = dayStartOffsets.get(key);
+  const offsets = dayStartOffsetsByZone.get(timeZone) ?? new Map<number, number>();
+  let offset = offsets.get(utcDayIndex);
   if (offset === undefined) {
     offset = readOffset(utcDayIndex * DAY_MS, timeZone);
-    dayStartOffsets.set(key, offset);
+    dayStartOffsetsByZone.set(timeZone, offsets.set(utcDayIndex, offset));
   }
   return offset;
 }

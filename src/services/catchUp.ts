@@ -1,15 +1,15 @@
 import { selectLastCatchUpDate, updateLastCatchUpDate } from '../db/catchUpState';
-import { insertRecords, selectRecordsInRange } from '../db/doseRecords';
+import { insertRecords, selectOccurrenceKeys } from '../db/doseRecords';
 import { selectItems } from '../db/items';
 import { markElapsedAlertsSent } from '../db/refillAlertStates';
 import { deleteReceiptsBefore } from '../db/responseReceipts';
 import { deleteSnoozesBefore } from '../db/snoozes';
 import { appendStockEvents } from '../db/stockEvents';
-import { indexRecords } from '../domain/dose';
 import type { DoseRecord } from '../domain/doseRecord';
 import { applyAutoDose, createUnmarkedRecord } from '../domain/doseTransition';
 import { getEarlierDate } from '../domain/localDate';
 import {
+  formatOccurrenceId,
   generateOccurrences,
   getOccurrenceInstant,
   getRunningSchedules,
@@ -22,14 +22,16 @@ const RECEIPT_RETENTION_MS = 90 * DAY_MS;
 
 function recordElapsedOccurrences(context: WriteContext, from: LocalDate): void {
   const { database, clock, today, createId } = context;
-  const existingRecords = indexRecords(selectRecordsInRange(database, { from, to: today }));
+  const recordedIds = new Set(
+    selectOccurrenceKeys(database, { from, to: today }).map(formatOccurrenceId),
+  );
   const records: DoseRecord[] = [];
   const events: StockEvent[] = [];
 
   for (const item of selectItems(database)) {
     let stock = item.quantity;
     for (const occurrence of generateOccurrences(getRunningSchedules(item), from, today)) {
-      if (existingRecords.has(occurrence.id)) continue;
+      if (recordedIds.has(occurrence.id)) continue;
       const at = getOccurrenceInstant(occurrence, clock.timeZone);
       if (at > clock.now || at < occurrence.schedule.effectiveFrom) continue;
 

@@ -5,7 +5,7 @@ import {
 } from '../../db/doseRecords';
 import { selectSnoozes } from '../../db/snoozes';
 import { getDayStatus, NO_DOSES, type DaySummary } from '../../domain/daySummary';
-import { describeOccurrence, describeRecord, indexRecords, type Dose } from '../../domain/dose';
+import { describeOccurrence, describeRecord, type Dose } from '../../domain/dose';
 import { generateRemainingOccurrences } from '../../domain/forecast';
 import { isInCategory } from '../../domain/item';
 import { addDays, getLaterDate, listDates } from '../../domain/localDate';
@@ -15,6 +15,7 @@ import {
   getRunningSchedules,
 } from '../../domain/occurrence';
 import type { Hundredths } from '../../domain/quantity';
+import { isScheduledOn } from '../../domain/schedule';
 import { compareText } from '../../domain/text';
 import type { DateRange, LocalDate } from '../../domain/time';
 import { toInstant } from '../../domain/timeZone';
@@ -29,8 +30,10 @@ export interface RecentIntake {
 /** Lists a day's records and, from today on, its unrecorded occurrences, by time and then item order. */
 export function listDoses(overview: Overview, date: LocalDate, categoryId: string | null): Dose[] {
   const { database, clock, today } = overview;
-  const records = selectRecordsInRange(database, { from: date, to: date });
-  const recordsByDoseId = indexRecords(records);
+  const records =
+    date < today
+      ? selectRecordsInRange(database, { from: date, to: date })
+      : [...overview.records.values()].filter(({ localDate }) => localDate === date);
   const snoozeEnds = new Map(
     selectSnoozes(database)
       .filter(({ remindAt }) => remindAt > clock.now)
@@ -43,10 +46,13 @@ export function listDoses(overview: Overview, date: LocalDate, categoryId: strin
         .filter(({ itemId }) => itemId === item.id)
         .map((record) => describeRecord(record, item, clock.now)),
       ...[...generateOccurrences(getRunningSchedules(item), getLaterDate(date, today), date)]
-        .filter(({ id }) => !recordsByDoseId.has(id))
+        .filter(({ id }) => !overview.records.has(id))
         .map((occurrence) => describeOccurrence(occurrence, item, clock)),
     ])
-    .map((dose) => ({ ...dose, snoozedUntil: snoozeEnds.get(dose.id) ?? null }))
+    .map((dose) => {
+      const snoozedUntil = snoozeEnds.get(dose.id);
+      return snoozedUntil ? { ...dose, snoozedUntil } : dose;
+    })
     .sort((a, b) => compareText(a.timeOfDay, b.timeOfDay));
 }
 
@@ -66,7 +72,7 @@ export function listDaySummaries(
   return listDates(range).map((date) => {
     const counts = countsByDate.get(date) ?? NO_DOSES;
     const hasUpcomingDose =
-      date >= today && !generateOccurrences(schedules, date, date).next().done;
+      date >= today && schedules.some((schedule) => isScheduledOn(schedule, date));
     return { ...counts, date, status: getDayStatus(counts, hasUpcomingDose) };
   });
 }

@@ -5,14 +5,13 @@ import { selectSettings } from '../../db/settings';
 import { indexRecords } from '../../domain/dose';
 import { summarizeItem, type ForecastBasis, type ItemSummary } from '../../domain/forecast';
 import type { Category, ItemWithRelations } from '../../domain/item';
-import { addDays } from '../../domain/localDate';
 import type { Settings } from '../../domain/settings';
 import type { ClockReading } from '../../domain/time';
 import { getToday } from '../../domain/timeZone';
 import type { Database } from '../../platform/database';
 import type { ReadContext } from '../context';
 
-/** Everything but history, read at one moment. `records` holds those from yesterday on. */
+/** Everything but history, read at one moment. `records` holds those from today on. */
 export interface Overview extends ReadContext, ForecastBasis {
   /** Includes deleted items. */
   allItems: ItemWithRelations[];
@@ -23,7 +22,7 @@ export interface Overview extends ReadContext, ForecastBasis {
 
 export function readOverview(database: Database, clock: ClockReading): Overview {
   const today = getToday(clock);
-  const records = indexRecords(selectRecordsSince(database, addDays(today, -1)));
+  const records = indexRecords(selectRecordsSince(database, today));
   const basis = { clock, today, records };
   const allItems = selectItems(database);
   return {

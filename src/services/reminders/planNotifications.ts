@@ -1,7 +1,9 @@
+import { selectRecordsSince } from '../../db/doseRecords';
 import { selectRefillAlertStates } from '../../db/refillAlertStates';
 import { selectSnoozes } from '../../db/snoozes';
-import { describeRecord } from '../../domain/dose';
+import { describeRecord, indexRecords } from '../../domain/dose';
 import type { ItemSummary } from '../../domain/forecast';
+import { addDays } from '../../domain/localDate';
 import { formatOccurrenceId } from '../../domain/occurrence';
 import { predictRefillAlert, type PredictedRefillAlert } from '../../domain/refillAlert';
 import { listReminderCandidates, type Snooze } from '../../domain/reminderCandidates';
@@ -62,7 +64,7 @@ export function planNotifications(
   textOptions: TextOptions,
   testReminderAt: Instant | null,
 ): NotificationPlan {
-  const { clock, items, records, settings } = overview;
+  const { database, clock, today, items, settings } = overview;
   const atInstant = (content: NotificationContent, fireAt: Instant): ScheduledNotification => ({
     ...content,
     fireAt,
@@ -88,7 +90,7 @@ export function planNotifications(
 
   const candidates = listReminderCandidates({
     items,
-    records,
+    records: indexRecords(selectRecordsSince(database, addDays(today, -1))),
     clock,
     snoozes: listSnoozes(overview),
     followUpMinutes: settings.followUpMinutes,
