@@ -1,4 +1,3 @@
-import { selectItems } from '../db/items';
 import { insertReceipt } from '../db/responseReceipts';
 import { parseNotificationId } from '../domain/notificationId';
 import { parseOccurrenceId } from '../domain/occurrence';
@@ -17,11 +16,10 @@ export function applyNotificationResponse(
   context: WriteContext,
   response: NotificationResponse,
 ): NavigationRequest | null {
-  const { database, clock, today } = context;
+  const { database, clock, today, initialItems: items } = context;
   const { action, respondedAt } = response;
   if (!insertReceipt(database, response.responseId, clock.now)) return null;
   const subject = parseNotificationId(response.notificationId);
-  const items = selectItems(database);
 
   if (action === 'open') {
     switch (subject?.type) {

@@ -1,6 +1,5 @@
 import { selectLastCatchUpDate, updateLastCatchUpDate } from '../db/catchUpState';
 import { insertRecords, selectOccurrenceKeys } from '../db/doseRecords';
-import { selectItems } from '../db/items';
 import { markElapsedAlertsSent } from '../db/refillAlertStates';
 import { deleteReceiptsBefore } from '../db/responseReceipts';
 import { deleteSnoozesBefore } from '../db/snoozes';
@@ -28,7 +27,7 @@ function recordElapsedOccurrences(context: WriteContext, from: LocalDate): void 
   const records: DoseRecord[] = [];
   const events: StockEvent[] = [];
 
-  for (const item of selectItems(database)) {
+  for (const item of context.initialItems) {
     let stock = item.quantity;
     for (const occurrence of generateOccurrences(getRunningSchedules(item), from, today)) {
       if (recordedIds.has(occurrence.id)) continue;

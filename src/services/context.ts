@@ -1,3 +1,4 @@
+import type { ItemWithRelations } from '../domain/item';
 import type { ClockReading, LocalDate } from '../domain/time';
 import type { Database } from '../platform/database';
 
@@ -11,4 +12,6 @@ export interface ReadContext {
 /** Exists only inside `runWrite`'s transaction. */
 export interface WriteContext extends ReadContext {
   createId: () => string;
+  /** The items as the transaction found them. Use `getItem` for a current quantity or after an edit. */
+  initialItems: readonly ItemWithRelations[];
 }

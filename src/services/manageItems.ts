@@ -1,4 +1,4 @@
-import { getItem, selectItems, updateSortIndexes, upsertItem } from '../db/items';
+import { getItem, updateSortIndexes, upsertItem } from '../db/items';
 import { deleteSchedule, upsertSchedule } from '../db/schedules';
 import type { WriteContext } from './context';
 
@@ -24,12 +24,13 @@ export function setItemPaused(
 }
 
 /** `orderedIds` may be a filtered list: its items swap among their own positions and the rest stay. */
-export function reorderItems({ database }: WriteContext, orderedIds: readonly string[]): void {
+export function reorderItems(
+  { database, initialItems }: WriteContext,
+  orderedIds: readonly string[],
+): void {
   const movedIds = [...orderedIds];
   updateSortIndexes(
     database,
-    selectItems(database).map(({ id }) =>
-      orderedIds.includes(id) ? (movedIds.shift() ?? id) : id,
-    ),
+    initialItems.map(({ id }) => (orderedIds.includes(id) ? (movedIds.shift() ?? id) : id)),
   );
 }

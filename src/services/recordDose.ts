@@ -1,5 +1,5 @@
 import { deleteRecord, upsertRecord } from '../db/doseRecords';
-import { getItem, selectItems } from '../db/items';
+import { getItem } from '../db/items';
 import { deleteSnooze, upsertSnooze } from '../db/snoozes';
 import { appendStockEvents } from '../db/stockEvents';
 import type { DoseRecord, DoseSource } from '../domain/doseRecord';
@@ -71,9 +71,8 @@ export function recordDoses(
   doseIds: readonly string[],
   command: DoseCommand,
 ): void {
-  const items = selectItems(context.database);
   for (const doseId of doseIds) {
-    const dose = findDose(context, items, doseId);
+    const dose = findDose(context, context.initialItems, doseId);
     if (dose) applyCommand(context, dose, command, createUserResponder(context));
   }
 }
@@ -100,6 +99,6 @@ export function applySnooze(
 }
 
 export function snoozeDose(context: WriteContext, doseId: string, minutes: SnoozeMinutes): void {
-  const dose = findDose(context, selectItems(context.database), doseId);
+  const dose = findDose(context, context.initialItems, doseId);
   if (dose) applySnooze(context, dose, context.clock.now + minutes * MINUTE_MS);
 }

@@ -1,3 +1,4 @@
+import { selectItems } from '../db/items';
 import { getToday } from '../domain/timeZone';
 import type { Database } from '../platform/database';
 import type { Platform } from '../platform/platform';
@@ -15,9 +16,15 @@ export function runWrite<Value>(
 ): Value {
   const clock = platform.clock.read();
   const today = getToday(clock);
-  const context = { database, clock, today, createId: platform.createId };
   let value!: Value;
   database.withTransactionSync(() => {
+    const context = {
+      database,
+      clock,
+      today,
+      createId: platform.createId,
+      initialItems: selectItems(database),
+    };
     catchUp(context);
     value = write(context);
   });

@@ -1,3 +1,4 @@
+import { selectItems } from '../../db/items';
 import { selectSettings, updateSettings } from '../../db/settings';
 import { replaceSnapshotTables } from '../../db/snapshotRows';
 import type { TransferOptions } from '../../domain/account';
@@ -16,7 +17,7 @@ function applySnapshot(context: WriteContext, { rowsByTable, settings }: ValidSn
   const privateReminders = settings.privateReminders || selectSettings(database).privateReminders;
   updateSettings(database, { ...settings, privateReminders });
   // The transaction's own catch-up ran on the replaced data.
-  catchUp(context);
+  catchUp({ ...context, initialItems: selectItems(database) });
 }
 
 /** Downloads and validates the account's backup, then replaces the phone's data in one transaction. */
