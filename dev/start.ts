@@ -1,3 +1,5 @@
+import { networkInterfaces } from 'node:os';
+
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
 import { serveInbox, startMailCatcher } from './backend/mailCatcher';
@@ -50,6 +52,13 @@ async function prepareDatabase(): Promise<boolean> {
   }
 }
 
+function getLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
+  );
+}
+
 async function startDevelopment(): Promise<void> {
   const hasDatabase = await prepareDatabase();
   const mailCatcher = await startMailCatcher(DEV_PORTS.smtp);
@@ -57,7 +66,7 @@ async function startDevelopment(): Promise<void> {
 
   console.log(`
   Browser preview   ${PREVIEW_ORIGIN}
-  Metro for phones  http://localhost:${DEV_PORTS.metro}
+  Metro for phones  http://${getLanAddress()}:${DEV_PORTS.metro}
   API server        ${hasDatabase ? `http://localhost:${DEV_PORTS.api}` : 'not started'}
   Mail inbox        http://localhost:${DEV_PORTS.inbox}
 

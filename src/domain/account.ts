@@ -1,3 +1,4 @@
+import { toAsciiDigits } from './text';
 import type { Instant } from './time';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -47,13 +48,14 @@ export function normalizeEmail(text: string): string {
     .toLowerCase();
 }
 
-/** Catches slips before a request is sent. The server decides what a valid address is. */
+/** Catches typing errors before a request is sent. The server decides what a valid address is. */
 export function isPlausibleEmail(email: string): boolean {
   return /^[^\s@,]+@[^\s@,.]+(\.[^\s@,.]+)+$/.test(email);
 }
 
 /** Takes the code from typed or pasted text, such as "123 456" or a whole sentence of the email. */
-export function extractSignInCode(text: string): string {
+export function extractSignInCode(input: string): string {
+  const text = toAsciiDigits(input);
   const standaloneCode = new RegExp(`\\b\\d{${SIGN_IN_CODE_LENGTH}}\\b`).exec(text)?.[0];
   return standaloneCode ?? text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }

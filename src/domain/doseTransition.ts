@@ -25,7 +25,7 @@ type IntakeTime = Pick<DoseRecord, 'takenAt' | 'takenDate' | 'takenTime'>;
 
 const UNKNOWN_INTAKE_TIME: IntakeTime = { takenAt: null, takenDate: null, takenTime: null };
 
-/** A dose marked on another date and further than this from its time is bookkeeping, not intake. */
+/** A dose marked on another date and further than this from its time is a retroactive entry. */
 const MAX_INTAKE_DELAY_MS = 6 * HOUR_MS;
 
 type RecordSubject = Pick<

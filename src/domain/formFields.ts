@@ -8,6 +8,7 @@ import {
   type ParsedQuantity,
   type QuantityError,
 } from './quantity';
+import { toAsciiDigits } from './text';
 
 /** The `message` of every issue that a form schema reports. The UI translates it. */
 export type FormError =
@@ -56,6 +57,7 @@ export function createIntegerField(
   return z
     .string()
     .trim()
+    .transform(toAsciiDigits)
     .refine(
       (text) => /^\d+$/.test(text) && Number(text) >= minimum && Number(text) <= maximum,
       toIssue(error),

@@ -7,6 +7,8 @@ test.each([
   [',05', 5],
   ['7.', 7_00],
   ['1,15', 1_15],
+  ['٣٠', 30_00],
+  ['۲٫۵', 2_50],
   ['99999', 99_999_00],
 ])('parses "%s" as %i hundredths', (text, value) => {
   expect(parseQuantity(text)).toEqual({ value });

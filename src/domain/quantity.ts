@@ -1,3 +1,5 @@
+import { toAsciiDigits } from './text';
+
 /** A quantity in integer hundredths of its unit: 2.5 ml is 250. */
 export type Hundredths = number;
 
@@ -9,7 +11,7 @@ export type ParsedQuantity = { value: Hundredths } | { error: QuantityError };
 
 /** Parses a stock count from 0 to `MAX_QUANTITY`, written with a decimal point or a decimal comma. */
 export function parseQuantity(text: string): ParsedQuantity {
-  const trimmed = text.trim();
+  const trimmed = toAsciiDigits(text).trim();
   if (trimmed === '') return { error: 'required' };
   const match = /^(\d*)(?:[.,](\d*))?$/.exec(trimmed);
   if (!match || !/\d/.test(trimmed)) return { error: 'notANumber' };

@@ -51,3 +51,22 @@ test('a time in a half-hour gap moves forward by half an hour', () => {
     '02:40',
   );
 });
+
+test.each([
+  ['GMT+05:30', '17:30'],
+  ['GMT-03:30', '08:30'],
+])('noon UTC in the fixed zone %s is %s', (zone, time) => {
+  expect(toLocalDateTime(Date.UTC(2027, 0, 14, 12), zone).time).toBe(time);
+});
+
+test('an engine that prints a 12-hour time gives the same local time', () => {
+  const { DateTimeFormat } = Intl;
+  const spy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { ...options, hour12: true }),
+    );
+  const local = toLocalDateTime(Date.UTC(2027, 0, 14, 12), 'America/Chicago');
+  spy.mockRestore();
+  expect(local).toEqual({ date: '2027-01-14', time: '06:00' });
+});

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  MINUTE_MS,
   type ClockReading,
   type Instant,
   type LocalDate,
@@ -29,15 +30,28 @@ function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+/** Android names a manually set zone like "GMT+08:00", which Hermes's `Intl` refuses. */
+function parseFixedOffset(timeZone: string): number | null {
+  const [, sign, hours, minutes] = /^GMT([+-])(\d\d):?(\d\d)$/.exec(timeZone) ?? [];
+  return sign ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) * MINUTE_MS : null;
+}
+
 function readOffset(instant: Instant, timeZone: string): number {
+  const fixedOffset = parseFixedOffset(timeZone);
+  if (fixedOffset !== null) return fixedOffset;
   const parts = getZoneFormatter(timeZone).formatToParts(instant);
   const readPart = (type: Intl.DateTimeFormatPartTypes): number =>
     Number(parts.find((part) => part.type === type)?.value);
+  // Despite `hour12: false`, midnight may print as 24, and iOS's 24-hour switch may add AM or PM.
+  const dayPeriod = parts.find((part) => part.type === 'dayPeriod')?.value;
+  const hour = dayPeriod
+    ? (readPart('hour') % 12) + (/^p/i.test(dayPeriod) ? 12 : 0)
+    : readPart('hour') % 24;
   const wallClock = Date.UTC(
     readPart('year'),
     readPart('month') - 1,
     readPart('day'),
-    readPart('hour') % 24, // `hour12: false` may print midnight as 24.
+    hour,
     readPart('minute'),
     readPart('second'),
   );

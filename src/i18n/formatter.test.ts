@@ -35,3 +35,9 @@ test('a name that looks like a translation template stays text', () => {
   const name = '{{name}} $t(common.save)';
   expect(i18n.t('notifications.refillTitle', { name })).toBe(`${name} is running low`);
 });
+
+test.each(['th-TH', 'th-TH-u-ca-buddhist'])('dates are Gregorian in %s', (languageTag) => {
+  expect(
+    createFormatter({ ...british, languageTag }).formatDate('2027-01-14', 'monthYear'),
+  ).toContain('2027');
+});

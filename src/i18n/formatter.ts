@@ -42,6 +42,11 @@ export interface Formatter {
 
 const intlFormats = new Map<string, Intl.DateTimeFormat>();
 
+/** Hermes on iOS ignores the `calendar` option, so the calendar goes into the tag, in place of its extensions. */
+function toGregorianLocale(languageTag: string): string {
+  return `${languageTag.replace(/-[a-z]-.*/i, '')}-u-ca-gregory`;
+}
+
 /** Local dates and times are formatted as UTC, so the result does not depend on the phone's zone. */
 function formatAsUtc(
   isoText: string,
@@ -51,9 +56,8 @@ function formatAsUtc(
   const key = languageTag + JSON.stringify(options);
   let intlFormat = intlFormats.get(key);
   if (!intlFormat) {
-    intlFormat = new Intl.DateTimeFormat(languageTag, {
+    intlFormat = new Intl.DateTimeFormat(toGregorianLocale(languageTag), {
       ...options,
-      calendar: 'gregory',
       timeZone: 'UTC',
     });
     intlFormats.set(key, intlFormat);

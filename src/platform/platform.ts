@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { RegionalFormat, Settings } from '../domain/settings';
 import type { ClockReading, LocalDate } from '../domain/time';
@@ -70,6 +71,7 @@ export interface Platform {
   /** Returns a random UUID. */
   createId(): string;
   playHapticTick(): void;
+  moveScreenReaderFocus(view: HostInstance): void;
   /** Applies the theme setting to the system's own keyboards, pickers and share sheets. */
   setNativeColorScheme(colorScheme: Settings['colorScheme']): void;
   appVersion: string;

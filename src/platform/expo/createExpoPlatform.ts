@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { Appearance, Platform as NativePlatform } from 'react-native';
+import { AccessibilityInfo, Appearance, Platform as NativePlatform } from 'react-native';
 
 import type { Platform } from '../platform';
 import { readApiConfig } from './apiConfig';
@@ -32,6 +32,7 @@ export function createExpoPlatform(): ExpoPlatform {
     readRegionalFormat,
     createId: randomUUID,
     playHapticTick,
+    moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     setNativeColorScheme: (colorScheme) =>
       Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme),
     appVersion: Constants.expoConfig?.version ?? '',

@@ -1,11 +1,10 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/Button';
-import { Scrim } from '../../../components/Scrim';
 import { Text } from '../../../components/Text';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import type { DateTimePickerProps } from '../../platform';
@@ -27,7 +26,7 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <Scrim onPress={onCancel} />
+      <Pressable accessible={false} style={styles.scrim} onPress={onCancel} />
       <View onAccessibilityEscape={onCancel} style={[styles.container, { paddingTop: insets.top }]}>
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
           <Text role="heading" variant="sheetTitle" style={styles.title}>
@@ -64,6 +63,8 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Not the shared scrim: a Reanimated exit animation does not survive the unmounting of a Modal.
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
