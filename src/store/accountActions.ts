@@ -1,4 +1,3 @@
-import { createApiClient } from '../api/apiClient';
 import type { BackupMetadata, TransferOptions } from '../domain/account';
 import { RequestError } from '../domain/requestError';
 import {
@@ -27,7 +26,7 @@ export interface AccountActions {
 }
 
 export function createAccountActions(core: StoreCore): AccountActions {
-  const api = createApiClient(core.platform.api);
+  const { api } = core;
 
   function createContext(): AccountContext {
     return {

@@ -23,7 +23,7 @@ export function createLifecycleActions(core: StoreCore): LifecycleActions {
     if (!core.commit(() => undefined).ok) core.refresh();
   }
 
-  async function syncEverything(): Promise<void> {
+  async function runFullSync(): Promise<void> {
     catchUp();
     if (state.getState().status !== 'ready') return;
     await platform.scheduler.deliverStoredResponses().catch((error: unknown) => {
@@ -50,11 +50,11 @@ export function createLifecycleActions(core: StoreCore): LifecycleActions {
   return {
     start() {
       stop();
-      void syncEverything();
+      void runFullSync();
       if (state.getState().status === 'ready') {
         subscriptions = [
           platform.clock.onTick(catchUp),
-          platform.lifecycle.onForeground(() => void syncEverything()),
+          platform.lifecycle.onForeground(() => void runFullSync()),
         ];
       } else {
         state.setState({ snackbar: null });
@@ -62,7 +62,7 @@ export function createLifecycleActions(core: StoreCore): LifecycleActions {
       platform.lifecycle.hideSplashScreen();
     },
     stop,
-    syncInBackground: syncEverything,
+    syncInBackground: runFullSync,
     waitForReminderSync: reminders.waitUntilIdle,
   };
 }

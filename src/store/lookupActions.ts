@@ -1,4 +1,3 @@
-import { createApiClient } from '../api/apiClient';
 import { toRequestResult, type RequestResult } from './requestResult';
 import type { StoreCore } from './storeCore';
 
@@ -9,8 +8,7 @@ export interface LookupActions {
   lookUpNames(query: string, signal?: AbortSignal): Promise<RequestResult<string[]>>;
 }
 
-export function createLookupActions({ platform }: StoreCore): LookupActions {
-  const api = createApiClient(platform.api);
+export function createLookupActions({ api }: StoreCore): LookupActions {
   return {
     lookUpNames: (query, signal) =>
       toRequestResult(async () => (await api.searchDrugs(query, signal)).map(({ name }) => name)),

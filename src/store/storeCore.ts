@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createApiClient, type ApiClient } from '../api/apiClient';
 import { DEFAULT_SETTINGS, resolveRegionalFormat } from '../domain/settings';
 import { getToday } from '../domain/timeZone';
 import { i18n } from '../i18n/i18n';
@@ -20,6 +21,7 @@ export type WriteResult<Value = void> = { ok: true; value: Value } | { ok: false
 export interface StoreCore {
   state: StoreApi<AppState>;
   platform: Platform;
+  api: ApiClient;
   reminders: ReminderQueue;
   /** Opens and migrates the database on first use. Throws if that fails. */
   getDatabase(): Database;
@@ -113,5 +115,13 @@ export function createStoreCore(platform: Platform): StoreCore {
     return { ok: true, value };
   }
 
-  return { state, platform, reminders, getDatabase, refresh, commit };
+  return {
+    state,
+    platform,
+    api: createApiClient(platform.api),
+    reminders,
+    getDatabase,
+    refresh,
+    commit,
+  };
 }

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../domain/text';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
 import { formatCategories, describeSchedules } from '../itemText';
@@ -28,7 +29,7 @@ function renderNameCell(item: ReportItem, formatter: Formatter): Html {
   ];
   const state = item.state !== 'active' && t(`report.state.${item.state}`);
   return markup`<td><b>${item.name}</b> ${state && markup`<span class="badge">${state}</span>`}
-<small>${details.filter(Boolean).join(' · ')}</small></td>`;
+<small>${joinDetails(details)}</small></td>`;
 }
 
 function renderItem(item: ReportItem, report: Report, formatter: Formatter): Html {

@@ -1,5 +1,6 @@
 import type { DoseRecord, DoseStatus } from '../../domain/doseRecord';
 import type { LocalDate, TimeOfDay } from '../../domain/time';
+import { joinDetails } from '../../domain/text';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
 import { memoize } from '../memoize';
@@ -44,7 +45,7 @@ export function createRecordTableRenderer(formatter: Formatter): (month: ReportM
       const quantity = formatQuantity(scheduledAmount, record.unit);
       parts.push(t('report.record.scheduledAmount', { quantity }));
     }
-    return parts.join(' · ');
+    return joinDetails(parts);
   }
 
   function renderDetails(record: DoseRecord): Html | string {

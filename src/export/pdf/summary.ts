@@ -1,3 +1,4 @@
+import { joinDetails } from '../../domain/text';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
 import { getOutcomeAdherence, OUTCOMES, type OutcomeCounts, type Report } from '../report';
@@ -29,7 +30,7 @@ export function renderSummary(report: Report, { formatDate, formatTime }: Format
   const figures = OUTCOMES.map(
     (outcome) => markup`<div><b>${totals[outcome]}</b>${t(`report.outcome.${outcome}`)}</div>`,
   );
-  return markup`<header><h1>${[t('report.title'), ...report.sharedCategoryNames].join(' · ')}</h1>
+  return markup`<header><h1>${joinDetails([t('report.title'), ...report.sharedCategoryNames])}</h1>
 <p class="range">${rangeText}</p><p class="note">${createdText}. ${t('common.disclaimer')}</p></header>
 <div class="totals"><div class="lead"><b>${formatAdherence(totals)}</b>${adherenceLabel.filter(Boolean).join(', ')}</div>${figures}</div>
 ${hasAutoDoses && markup`<p class="note">${renderAutoBadge()} ${t('report.autoNote')}</p>`}`;

@@ -1,4 +1,5 @@
 import { toUnits } from '../../domain/quantity';
+import { joinDetails } from '../../domain/text';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
 import { formatCategories, describeSchedules } from '../itemText';
@@ -33,7 +34,7 @@ export function createItemColumns(report: Report, formatter: Formatter): SheetCo
       layout: 'wrapped',
       getValue: (item) =>
         describeSchedules(item, report, formatter)
-          .map(({ times, dosing }) => [times, dosing].filter(Boolean).join(' · '))
+          .map(({ times, dosing }) => joinDetails([times, dosing]))
           .join('\n'),
     },
     {

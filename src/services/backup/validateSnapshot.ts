@@ -11,11 +11,8 @@ import {
   snapshotDataSchema,
   type SnapshotSettings,
 } from './snapshotFormat';
-import {
-  createRowChecker,
-  createSnapshotError,
-  createStockEffectChecker,
-} from './snapshotRowChecker';
+import { createRowChecker, createSnapshotError } from './snapshotRowChecker';
+import { createStockEffectChecker } from './stockEffectChecker';
 
 const ROWS_PER_BATCH = 5000;
 

@@ -1,6 +1,7 @@
 import type { ItemSummary } from '../../domain/forecast';
 import { formatNotificationId } from '../../domain/notificationId';
 import type { Reminder, ReminderGroup } from '../../domain/reminderPlan';
+import { joinDetails } from '../../domain/text';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
 import type { NotificationContent } from '../../platform/reminderScheduler';
@@ -14,10 +15,6 @@ export interface TextOptions {
 type NotificationText = Pick<NotificationContent, 'title' | 'body'>;
 
 const { t } = i18n;
-
-function joinDetails(details: (string | null)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 function describeSingle(
   { kind, dose }: Reminder,

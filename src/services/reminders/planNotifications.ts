@@ -65,12 +65,18 @@ export function planNotifications(
   testReminderAt: Instant | null,
 ): NotificationPlan {
   const { database, clock, today, items, settings } = overview;
-  const atInstant = (content: NotificationContent, fireAt: Instant): ScheduledNotification => ({
+  const withInstantTrigger = (
+    content: NotificationContent,
+    fireAt: Instant,
+  ): ScheduledNotification => ({
     ...content,
     fireAt,
     wallClock: null,
   });
-  const atWallClock = (content: NotificationContent, fireAt: Instant): ScheduledNotification => ({
+  const withWallClockTrigger = (
+    content: NotificationContent,
+    fireAt: Instant,
+  ): ScheduledNotification => ({
     ...content,
     fireAt,
     wallClock: toLocalDateTime(fireAt, clock.timeZone),
@@ -82,10 +88,10 @@ export function planNotifications(
     .sort((a, b) => a.fireAt - b.fireAt)
     .slice(0, MAX_PREDICTED_ALERTS);
   const notifications = predictedAlerts.map(({ item, fireAt }) =>
-    atWallClock(buildRefillContent(item, textOptions), fireAt),
+    withWallClockTrigger(buildRefillContent(item, textOptions), fireAt),
   );
   if (testReminderAt !== null && testReminderAt > clock.now) {
-    notifications.push(atInstant(buildFixedContent('test'), testReminderAt));
+    notifications.push(withInstantTrigger(buildFixedContent('test'), testReminderAt));
   }
 
   const candidates = listReminderCandidates({
@@ -101,10 +107,11 @@ export function planNotifications(
   );
   for (const group of groups) {
     const [{ kind, fireAt }] = group;
-    const addTrigger = kind === 'snooze' ? atInstant : atWallClock;
+    const addTrigger = kind === 'snooze' ? withInstantTrigger : withWallClockTrigger;
     notifications.push(addTrigger(buildReminderContent(group, textOptions), fireAt));
   }
-  if (noticeAt !== null) notifications.push(atWallClock(buildFixedContent('notice'), noticeAt));
+  if (noticeAt !== null)
+    notifications.push(withWallClockTrigger(buildFixedContent('notice'), noticeAt));
 
   const reminderTimes = groups
     .filter(([{ kind }]) => kind !== 'followUp')

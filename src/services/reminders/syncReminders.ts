@@ -45,7 +45,7 @@ function isSameNotification(first: PendingNotification, second: PendingNotificat
   );
 }
 
-function isStillArriving(overview: Overview, { id, fireAt }: PendingNotification): boolean {
+function isDeliveryPending(overview: Overview, { id, fireAt }: PendingNotification): boolean {
   const delay = overview.clock.now - fireAt;
   return delay >= 0 && delay < LATE_DELIVERY_MS && !isNotificationObsolete(overview, id);
 }
@@ -113,7 +113,7 @@ export async function syncReminders(
   const planned = canNotify ? plan.notifications : [];
   const plannedIds = new Set(planned.map(({ id }) => id));
   const staleIds = pending
-    .filter((entry) => !plannedIds.has(entry.id) && !isStillArriving(overview, entry))
+    .filter((entry) => !plannedIds.has(entry.id) && !isDeliveryPending(overview, entry))
     .map(({ id }) => id);
   const obsoleteIds = displayedIds.filter((id) => isNotificationObsolete(overview, id));
 
