@@ -3,7 +3,7 @@ import type { Sample, SampleItem } from './sample';
 
 const MARGARET = 'Grandma Margaret';
 const HAROLD = 'Grandad Harold';
-const JOSEPHINE = 'Great-aunt Josephine Winterbottom';
+const JOSEPHINE = 'Aunt Josephine Winterbottom';
 
 const MORNING = ['08:00'];
 const TWICE_DAILY = ['08:00', '18:00'];

@@ -83,7 +83,7 @@ CREATE INDEX stock_events_refills ON stock_events (itemId, at) WHERE reason = 'r
 
 CREATE TABLE categories (
   id TEXT PRIMARY KEY,
-  name TEXT NOT NULL CHECK (name <> ''),
+  name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 30),
   color TEXT NOT NULL
 ) STRICT;
 

@@ -23,7 +23,10 @@ export interface ForecastBasis {
 export type StockForecast =
   | { type: 'noDoses' }
   | { type: 'coversCourse' }
-  /** `lastCoveredDate` is `null` when the stock does not cover the next dose. */
+  /**
+   * `lastCoveredDate` is the last day whose doses are all covered, or else the first day if some of
+   * its doses are. It is `null` when the stock does not cover the next dose.
+   */
   | { type: 'runsOut'; lastCoveredDate: LocalDate | null }
   /** The stock lasts more than `FORECAST_YEARS`. */
   | { type: 'beyondHorizon' };
@@ -57,14 +60,16 @@ export function forecastStock(
 ): StockForecast {
   const horizon = addDays(basis.today, FORECAST_YEARS * 366);
   let stock = item.quantity;
-  let lastCoveredDate: LocalDate | null = null;
+  let lastDoseDate: LocalDate | null = null;
+  let lastFullDate: LocalDate | null = null;
   for (const { schedule, localDate } of generateRemainingOccurrences(item, null, basis)) {
+    if (localDate !== lastDoseDate) lastFullDate = lastDoseDate;
     stock -= schedule.amount;
-    if (stock < 0) return { type: 'runsOut', lastCoveredDate };
+    if (stock < 0) return { type: 'runsOut', lastCoveredDate: lastFullDate ?? lastDoseDate };
     if (localDate > horizon) return { type: 'beyondHorizon' };
-    lastCoveredDate = localDate;
+    lastDoseDate = localDate;
   }
-  return { type: lastCoveredDate === null ? 'noDoses' : 'coversCourse' };
+  return { type: lastDoseDate === null ? 'noDoses' : 'coversCourse' };
 }
 
 export function summarizeItem(item: ItemWithRelations, basis: ForecastBasis): ItemSummary {

@@ -7,7 +7,7 @@ import type { Reminder, ReminderCandidates } from './reminderPlan';
 import { DAY_MS, MINUTE_MS, type ClockReading, type Instant } from './time';
 import { getToday } from './timeZone';
 
-const REMINDER_WINDOW_DAYS = 7;
+export const REMINDER_WINDOW_MS = 7 * DAY_MS;
 
 export const SNOOZE_MINUTES = [10, 30, 60] as const;
 export type SnoozeMinutes = (typeof SNOOZE_MINUTES)[number];
@@ -28,10 +28,9 @@ export interface CandidateInputs {
   clock: ClockReading;
 }
 
-export function listReminderCandidates(inputs: CandidateInputs): ReminderCandidates {
+function listCandidatesUntil(windowEnd: Instant, inputs: CandidateInputs): ReminderCandidates {
   const { records, snoozes, followUpMinutes, clock } = inputs;
   const { now } = clock;
-  const windowEnd = now + REMINDER_WINDOW_DAYS * DAY_MS;
   const yesterday = addDays(getToday(clock), -1);
   const snoozedDoseIds = new Set(snoozes.map(({ dose }) => dose.id));
 
@@ -48,7 +47,11 @@ export function listReminderCandidates(inputs: CandidateInputs): ReminderCandida
       // An auto record ahead of the clock was written under a wrong date and must not mute its dose.
       if (record?.source === 'auto' && record.scheduledAt <= now) continue;
 
-      const dose = describeOccurrence(occurrence, item, clock);
+      // A record keeps its time and amount after an edit, and Taken will deduct that amount.
+      const schedule = record
+        ? { ...occurrence.schedule, timeOfDay: record.timeOfDay, amount: record.amount }
+        : occurrence.schedule;
+      const dose = describeOccurrence({ ...occurrence, schedule }, item, clock);
       if (dose.scheduledAt > windowEnd) {
         nextDoseAt = Math.min(nextDoseAt ?? Infinity, dose.scheduledAt);
         break;
@@ -57,7 +60,7 @@ export function listReminderCandidates(inputs: CandidateInputs): ReminderCandida
 
       const staysUnanswered = record
         ? true
-        : !item.autoDose && dose.scheduledAt >= occurrence.schedule.effectiveFrom;
+        : !item.autoDose && dose.scheduledAt >= schedule.effectiveFrom;
       if (followUpMinutes !== null && staysUnanswered && !snoozedDoseIds.has(dose.id)) {
         const fireAt = dose.scheduledAt + followUpMinutes * MINUTE_MS;
         if (fireAt > now) followUps.push({ kind: 'followUp', dose, fireAt });
@@ -65,4 +68,14 @@ export function listReminderCandidates(inputs: CandidateInputs): ReminderCandida
     }
   }
   return { reminders, followUps, nextDoseAt };
+}
+
+/** A window without a dose is extended to the next one, so that a monthly dose gets a real reminder. */
+export function listReminderCandidates(inputs: CandidateInputs): ReminderCandidates {
+  const candidates = listCandidatesUntil(inputs.clock.now + REMINDER_WINDOW_MS, inputs);
+  const { reminders, nextDoseAt } = candidates;
+  const hasDose = reminders.some(({ kind }) => kind === 'first');
+  return hasDose || nextDoseAt === null
+    ? candidates
+    : listCandidatesUntil(nextDoseAt + DAY_MS - 1, inputs);
 }

@@ -2,17 +2,20 @@ import fc from 'fast-check';
 
 import type { Dose } from './dose';
 import { planReminders, type Reminder } from './reminderPlan';
+import { HOUR_MS } from './time';
 
-/** `doseCounts[n]` doses are due at instant n. */
+const INTERVAL_MS = 12 * HOUR_MS;
+
+/** `doseCounts[n]` doses are due after n intervals. */
 function createReminders(doseCounts: number[], kind: Reminder['kind'] = 'first'): Reminder[] {
-  return doseCounts.flatMap((doseCount, fireAt) =>
+  return doseCounts.flatMap((doseCount, timeIndex) =>
     Array.from({ length: doseCount }, (_, index) => ({
       kind,
-      fireAt,
+      fireAt: timeIndex * INTERVAL_MS,
       dose: {
-        id: `${fireAt}.${index}`,
+        id: `${timeIndex}.${index}`,
         localDate: '2027-01-14',
-        timeOfDay: String(fireAt),
+        timeOfDay: String(timeIndex),
       } as Dose,
     })),
   );
@@ -20,7 +23,7 @@ function createReminders(doseCounts: number[], kind: Reminder['kind'] = 'first')
 
 function planDoses(doseCounts: number[], hasFollowUps = false) {
   const followUps = hasFollowUps ? createReminders(doseCounts, 'followUp') : [];
-  return planReminders({ reminders: createReminders(doseCounts), followUps, nextDoseAt: 1000 }, 60);
+  return planReminders({ reminders: createReminders(doseCounts), followUps, nextDoseAt: null }, 60);
 }
 
 test('every dose gets its own reminder while all fit', () => {
@@ -36,14 +39,14 @@ test('past the cap, the earliest times are single reminders and the later ones s
 });
 
 test('with more dose times than slots, the notice moves to the first time left out', () => {
-  expect(planDoses(Array(70).fill(1)).noticeAt).toBe(59);
+  expect(planDoses(Array(70).fill(1)).noticeAt).toBe(59 * INTERVAL_MS);
 });
 
 test('a schedule that needs summaries still gets its earliest follow-ups', () => {
   const followUps = planDoses(Array(14).fill(5), true).groups.filter(
     ([{ kind }]) => kind === 'followUp',
   );
-  expect(followUps.slice(0, 2).map(([{ fireAt }]) => fireAt)).toEqual([0, 1]);
+  expect(followUps.slice(0, 2).map(([{ fireAt }]) => fireAt)).toEqual([0, INTERVAL_MS]);
 });
 
 test('follow-ups never change the first reminders', () => {
@@ -56,4 +59,8 @@ test('follow-ups never change the first reminders', () => {
     }),
     { seed: 1 },
   );
+});
+
+test("the first day's doses may use every slot", () => {
+  expect(planDoses([32, ...Array(27).fill(2)]).groups).toHaveLength(59);
 });

@@ -1,13 +1,13 @@
 import type { Dose } from './dose';
 import type { ReminderKind } from './notificationId';
-import type { Instant } from './time';
+import { DAY_MS, type Instant } from './time';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 export const MAX_PENDING_NOTIFICATIONS = 60;
 
 /**
- * Slots that expansion leaves free when summaries are needed, whatever the follow-up setting. Without
- * them a busy schedule would get no follow-up, since one may never displace a first reminder.
+ * Slots that expansion beyond the first day leaves free, whatever the follow-up setting. Without them
+ * a busy schedule would get no follow-up, since one may never displace a first reminder.
  */
 const UNEXPANDED_SLOT_COUNT = 4;
 
@@ -47,11 +47,17 @@ function groupByTime(reminders: readonly Reminder[]): ReminderGroup[] {
 }
 
 /** Splits the earliest groups into single reminders while `spareSlotCount` allows. */
-function expandEarliest(groups: readonly ReminderGroup[], spareSlotCount: number): ReminderGroup[] {
+function expandEarliest(
+  groups: readonly ReminderGroup[],
+  spareSlotCount: number,
+  reservedSlotCount = 0,
+): ReminderGroup[] {
+  const firstDayEnd = (groups[0]?.[0].fireAt ?? 0) + DAY_MS;
   let remainingSlotCount = spareSlotCount;
   return groups.flatMap((group) => {
     remainingSlotCount -= group.length - 1;
-    return remainingSlotCount >= 0 ? group.map((reminder): ReminderGroup => [reminder]) : [group];
+    const isFitting = remainingSlotCount >= (group[0].fireAt < firstDayEnd ? 0 : reservedSlotCount);
+    return isFitting ? group.map((reminder): ReminderGroup => [reminder]) : [group];
   });
 }
 
@@ -66,7 +72,8 @@ export function planReminders(
   const reservedSlotCount = reminders.length > reminderSlotCount ? UNEXPANDED_SLOT_COUNT : 0;
   const firstGroups = expandEarliest(
     coveredGroups,
-    reminderSlotCount - coveredGroups.length - reservedSlotCount,
+    reminderSlotCount - coveredGroups.length,
+    reservedSlotCount,
   );
 
   const followUpSlotCount = reminderSlotCount - firstGroups.length;

@@ -1,6 +1,7 @@
 import { selectLastCatchUpDate, updateLastCatchUpDate } from '../db/catchUpState';
 import { insertRecords, selectOccurrenceKeys } from '../db/doseRecords';
-import { markElapsedAlertsSent } from '../db/refillAlertStates';
+import { selectItems } from '../db/items';
+import { markElapsedAlertsSent, updateRefillAlertState } from '../db/refillAlertStates';
 import { deleteReceiptsBefore } from '../db/responseReceipts';
 import { deleteSnoozesBefore } from '../db/snoozes';
 import { appendStockEvents } from '../db/stockEvents';
@@ -13,7 +14,9 @@ import {
   getOccurrenceInstant,
   getRunningSchedules,
 } from '../domain/occurrence';
+import { isScheduleActive } from '../domain/schedule';
 import type { StockEvent } from '../domain/stockEvent';
+import { isItemLow } from '../domain/supply';
 import { DAY_MS, type LocalDate } from '../domain/time';
 import type { WriteContext } from './context';
 
@@ -49,6 +52,21 @@ function recordElapsedOccurrences(context: WriteContext, from: LocalDate): void 
   appendStockEvents(database, events);
 }
 
+/** A schedule that starts or ends, as in a taper, can end a low period without a refill. */
+function rearmAfterScheduleBoundaries(
+  { database, today }: WriteContext,
+  lastDate: LocalDate,
+): void {
+  for (const item of selectItems(database)) {
+    const hasBoundary = item.schedules.some(
+      (schedule) => isScheduleActive(schedule, lastDate) !== isScheduleActive(schedule, today),
+    );
+    if (hasBoundary && !isItemLow({ ...item, pausedAt: null }, today)) {
+      updateRefillAlertState(database, { itemId: item.id, lastAlertedAt: null });
+    }
+  }
+}
+
 /** Writes a record for each elapsed occurrence that has none. */
 export function catchUp(context: WriteContext): void {
   const { database, clock, today } = context;
@@ -58,6 +76,7 @@ export function catchUp(context: WriteContext): void {
   markElapsedAlertsSent(database, clock.now);
   if (lastDate !== today) {
     updateLastCatchUpDate(database, today);
+    if (lastDate !== null) rearmAfterScheduleBoundaries(context, lastDate);
     deleteReceiptsBefore(database, clock.now - RECEIPT_RETENTION_MS);
     deleteSnoozesBefore(database, clock.now - DAY_MS);
   }

@@ -23,7 +23,7 @@ export function setStock(
       { id: createId(), itemId, at: clock.now, delta, reason, doseRecordId: null },
     ]);
   }
-  if (!isItemLow({ ...item, quantity }, today)) {
+  if (!isItemLow({ ...item, quantity, pausedAt: null }, today)) {
     updateRefillAlertState(database, { itemId, lastAlertedAt: null });
   }
 }

@@ -6,18 +6,17 @@ import {
   type ExportRequest,
 } from '../domain/exportRequest';
 import { getEarlierDate, getLaterDate, getMonthRange } from '../domain/localDate';
-import { resolveRegionalFormat } from '../domain/settings';
 import { toLocalDateTime } from '../domain/timeZone';
 import { formatFileName } from '../export/fileName';
 import { buildReportHtml } from '../export/pdf/buildReportHtml';
 import { getPaperSize } from '../export/pdf/paperSize';
 import { createReport, type BatchListener, type ReportMonth } from '../export/report';
 import { buildWorkbook } from '../export/workbook/buildWorkbook';
-import { createFormatter } from '../i18n/formatter';
 import type { Database } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { listExportableItems } from './queries/exportQueries';
 import type { Overview } from './queries/overview';
+import { createUserFormatter } from './userFormatter';
 
 /** A yield can cost a whole frame, so small batches share one. */
 const RECORDS_PER_YIELD = 1000;
@@ -84,7 +83,7 @@ export async function exportRecords(
   const months = await readMonths(database, request, onBatch);
   const createdAt = toLocalDateTime(clock.now, clock.timeZone);
   const report = createReport({ range, createdAt, items, months });
-  const formatter = createFormatter(resolveRegionalFormat(platform.readRegionalFormat(), settings));
+  const formatter = createUserFormatter(platform, settings);
   const fileName = formatFileName(report, format);
 
   if (format === 'pdf') {

@@ -44,10 +44,13 @@ test('an edit leaves the records of earlier days alone', async () => {
   expect(app.listDoses('2027-01-14')).toMatchObject([{ itemName: 'Vitamin D', unit: 'tablet' }]);
 });
 
-test('a row that is removed and added again at the same time does not repeat a taken dose', async () => {
-  const app = await startHeadlessApp();
-  await app.addItem();
-  await app.recordDose('taken');
-  await app.editItem({ schedules: [createScheduleDraft()] });
-  expect(app.listDoses()).toMatchObject([{ status: 'taken' }]);
-});
+test.each(['08:00', '09:00'])(
+  'a row that is removed and added again at %s does not repeat a taken dose',
+  async (timeOfDay) => {
+    const app = await startHeadlessApp();
+    await app.addItem();
+    await app.recordDose('taken');
+    await app.editItem({ schedules: [createScheduleDraft({ timeOfDay })] });
+    expect(app.listDoses()).toMatchObject([{ status: 'taken' }]);
+  },
+);

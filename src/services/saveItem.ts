@@ -12,24 +12,48 @@ import type { Schedule, ScheduleDraft } from '../domain/schedule';
 import { setStock } from './changeStock';
 import type { WriteContext } from './context';
 
+/**
+ * Finds the stored schedule that each draft continues. A row that is removed and added again in one
+ * save keeps its id, preferably at the same time, or today's dose would repeat.
+ */
+function matchSchedules(
+  stored: readonly Schedule[],
+  drafts: readonly ScheduleDraft[],
+): Map<ScheduleDraft, Schedule> {
+  const criteria: ((draft: ScheduleDraft, schedule: Schedule) => boolean)[] = [
+    (draft, { id }) => draft.id === id,
+    (draft, { timeOfDay }) => draft.timeOfDay === timeOfDay,
+    () => true,
+  ];
+  const matches = new Map<ScheduleDraft, Schedule>();
+  for (const isMatch of criteria) {
+    for (const draft of drafts.filter((candidate) => !matches.has(candidate))) {
+      const matched = [...matches.values()];
+      const match = stored.find(
+        (schedule) => !matched.includes(schedule) && isMatch(draft, schedule),
+      );
+      if (match) matches.set(draft, match);
+    }
+  }
+  return matches;
+}
+
 function saveSchedules(
   { database, clock, createId }: WriteContext,
   itemId: string,
   stored: readonly Schedule[],
   drafts: readonly ScheduleDraft[],
 ): void {
-  const removed = new Set(stored.filter(({ id }) => !drafts.some((draft) => draft.id === id)));
+  const matches = matchSchedules(stored, drafts);
   for (const draft of drafts) {
-    // A row that is removed and added again at the same time keeps its id, or today's dose would repeat.
-    const previous =
-      stored.find(({ id }) => id === draft.id) ??
-      [...removed].find(({ timeOfDay }) => timeOfDay === draft.timeOfDay);
-    if (previous) removed.delete(previous);
+    const previous = matches.get(draft);
     const schedule = { ...draft, id: previous?.id ?? createId(), itemId, effectiveFrom: clock.now };
-    if (!isEqual(schedule, { ...previous, effectiveFrom: clock.now }))
-      upsertSchedule(database, schedule);
+    const isUnchanged = isEqual(schedule, { ...previous, effectiveFrom: clock.now });
+    if (!isUnchanged) upsertSchedule(database, schedule);
   }
-  for (const { id } of removed) deleteSchedule(database, id);
+  const kept = [...matches.values()];
+  for (const { id } of stored.filter((schedule) => !kept.includes(schedule)))
+    deleteSchedule(database, id);
 }
 
 /** Applies an edit to the records from today on that neither the user nor auto-dose has answered. */

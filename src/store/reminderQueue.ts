@@ -3,7 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Instant } from '../domain/time';
 import type { Database } from '../platform/database';
 import type { Platform } from '../platform/platform';
-import { syncReminders, type SyncScope } from '../services/reminders/syncReminders';
+import type { SyncScope } from '../services/reminders/pendingChanges';
+import { syncReminders } from '../services/reminders/syncReminders';
 import type { AppState } from './appState';
 
 /** Runs scheduler work one task at a time. Its promises never reject; a failure sets `hasReminderError`. */

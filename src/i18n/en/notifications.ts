@@ -12,6 +12,7 @@ export const notifications = {
   noticeBody: 'Open Dosekeep to keep reminders coming.',
   refillTitle: '{{name}} is running low',
   privateRefillTitle: 'An item is running low',
+  refillTonight: 'By tonight: {{supply}}',
   testTitle: 'Test reminder',
   testBody: 'Reminders reach this phone.',
 } as const;

@@ -47,3 +47,12 @@ test('the restock list counts the real occurrences up to the date', async () => 
     { shortfall: 5_00 },
   ]);
 });
+
+test('the run-out date is the last day whose doses are all covered', async () => {
+  const app = await startHeadlessApp();
+  await app.addItem({
+    quantity: 5_00,
+    schedules: [createScheduleDraft(), createScheduleDraft({ timeOfDay: '21:00' })],
+  });
+  expect(app.queries.forecastStock(app.item)).toMatchObject({ lastCoveredDate: '2027-01-15' });
+});

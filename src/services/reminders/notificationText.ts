@@ -1,5 +1,6 @@
 import type { ItemSummary } from '../../domain/forecast';
 import { formatNotificationId } from '../../domain/notificationId';
+import type { PredictedRefillAlert } from '../../domain/refillAlert';
 import type { Reminder, ReminderGroup } from '../../domain/reminderPlan';
 import { joinDetails } from '../../domain/text';
 import type { Formatter } from '../../i18n/formatter';
@@ -93,6 +94,16 @@ export function buildRefillContent(
       : t('notifications.refillTitle', { name: item.name }),
     body: joinDetails([stock, item.coversCourse ? t('common.enoughForCourse') : daysLeft]),
   };
+}
+
+export function buildPredictedRefillContent(
+  { item, isBeforeDose }: PredictedRefillAlert,
+  options: TextOptions,
+): NotificationContent {
+  const content = buildRefillContent(item, options);
+  return isBeforeDose
+    ? { ...content, body: t('notifications.refillTonight', { supply: content.body }) }
+    : content;
 }
 
 export function buildFixedContent(type: 'notice' | 'test'): NotificationContent {

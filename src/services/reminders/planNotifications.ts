@@ -1,12 +1,15 @@
 import { selectRecordsSince } from '../../db/doseRecords';
-import { selectRefillAlertStates } from '../../db/refillAlertStates';
 import { selectSnoozes } from '../../db/snoozes';
 import { describeRecord, indexRecords } from '../../domain/dose';
 import type { ItemSummary } from '../../domain/forecast';
 import { addDays } from '../../domain/localDate';
 import { formatOccurrenceId } from '../../domain/occurrence';
-import { predictRefillAlert, type PredictedRefillAlert } from '../../domain/refillAlert';
-import { listReminderCandidates, type Snooze } from '../../domain/reminderCandidates';
+import { predictRefillAlert } from '../../domain/refillAlert';
+import {
+  listReminderCandidates,
+  REMINDER_WINDOW_MS,
+  type Snooze,
+} from '../../domain/reminderCandidates';
 import { MAX_PENDING_NOTIFICATIONS, planReminders } from '../../domain/reminderPlan';
 import type { Instant } from '../../domain/time';
 import { toLocalDateTime } from '../../domain/timeZone';
@@ -15,13 +18,14 @@ import { findDose } from '../findDose';
 import type { Overview } from '../queries/overview';
 import {
   buildFixedContent,
-  buildRefillContent,
+  buildPredictedRefillContent,
   buildReminderContent,
   type TextOptions,
 } from './notificationText';
+import { listArmedItems } from './refillAlerts';
 
-/** Later alerts get a slot once these have fired. */
-const MAX_PREDICTED_ALERTS = 8;
+/** Slots that the window's refill alerts may take from reminders. Other alerts get what is left over. */
+const MAX_RESERVED_ALERTS = 4;
 
 export interface ReminderCoverage {
   nextReminderAt: Instant | null;
@@ -32,7 +36,6 @@ export interface ReminderCoverage {
 export interface NotificationPlan {
   /** At most `MAX_PENDING_NOTIFICATIONS`, earliest first. */
   notifications: ScheduledNotification[];
-  predictedAlerts: PredictedRefillAlert[];
   /** Low items whose refill alert is due now. */
   itemsToAlert: ItemSummary[];
   coverage: ReminderCoverage;
@@ -49,14 +52,30 @@ function listSnoozes(overview: Overview): Snooze[] {
   });
 }
 
-function listArmedItems({ database, items, clock }: Overview): ItemSummary[] {
-  const alertedIds = selectRefillAlertStates(database)
-    .filter(
-      ({ lastAlertedAt, scheduledFor }) =>
-        lastAlertedAt !== null || (scheduledFor ?? Infinity) <= clock.now,
-    )
-    .map(({ itemId }) => itemId);
-  return items.filter(({ id }) => !alertedIds.includes(id));
+function withInstantTrigger(content: NotificationContent, fireAt: Instant): ScheduledNotification {
+  return { ...content, fireAt, wallClock: null };
+}
+
+function withWallClockTrigger(
+  content: NotificationContent,
+  fireAt: Instant,
+  timeZone: string,
+): ScheduledNotification {
+  return { ...content, fireAt, wallClock: toLocalDateTime(fireAt, timeZone) };
+}
+
+/** Earliest first. They fire at an instant, because that instant is what marks them as sent. */
+function listPredictedAlerts(
+  overview: Overview,
+  items: readonly ItemSummary[],
+  textOptions: TextOptions,
+): ScheduledNotification[] {
+  return items
+    .flatMap((item) => predictRefillAlert(item, overview) ?? [])
+    .sort((a, b) => a.fireAt - b.fireAt)
+    .map((alert) =>
+      withInstantTrigger(buildPredictedRefillContent(alert, textOptions), alert.fireAt),
+    );
 }
 
 export function planNotifications(
@@ -65,31 +84,16 @@ export function planNotifications(
   testReminderAt: Instant | null,
 ): NotificationPlan {
   const { database, clock, today, items, settings } = overview;
-  const withInstantTrigger = (
-    content: NotificationContent,
-    fireAt: Instant,
-  ): ScheduledNotification => ({
-    ...content,
-    fireAt,
-    wallClock: null,
-  });
-  const withWallClockTrigger = (
-    content: NotificationContent,
-    fireAt: Instant,
-  ): ScheduledNotification => ({
-    ...content,
-    fireAt,
-    wallClock: toLocalDateTime(fireAt, clock.timeZone),
-  });
-
   const armedItems = listArmedItems(overview);
-  const predictedAlerts = armedItems
-    .flatMap((item) => (item.isLow ? [] : (predictRefillAlert(item, overview) ?? [])))
-    .sort((a, b) => a.fireAt - b.fireAt)
-    .slice(0, MAX_PREDICTED_ALERTS);
-  const notifications = predictedAlerts.map(({ item, fireAt }) =>
-    withWallClockTrigger(buildRefillContent(item, textOptions), fireAt),
+  const alerts = listPredictedAlerts(
+    overview,
+    armedItems.filter(({ isLow }) => !isLow),
+    textOptions,
   );
+  const notifications = alerts
+    .filter(({ fireAt }) => fireAt <= clock.now + REMINDER_WINDOW_MS)
+    .slice(0, MAX_RESERVED_ALERTS);
+  const laterAlerts = alerts.slice(notifications.length);
   if (testReminderAt !== null && testReminderAt > clock.now) {
     notifications.push(withInstantTrigger(buildFixedContent('test'), testReminderAt));
   }
@@ -107,18 +111,23 @@ export function planNotifications(
   );
   for (const group of groups) {
     const [{ kind, fireAt }] = group;
-    const addTrigger = kind === 'snooze' ? withInstantTrigger : withWallClockTrigger;
-    notifications.push(addTrigger(buildReminderContent(group, textOptions), fireAt));
+    const content = buildReminderContent(group, textOptions);
+    notifications.push(
+      kind === 'snooze'
+        ? withInstantTrigger(content, fireAt)
+        : withWallClockTrigger(content, fireAt, clock.timeZone),
+    );
   }
-  if (noticeAt !== null)
-    notifications.push(withWallClockTrigger(buildFixedContent('notice'), noticeAt));
+  if (noticeAt !== null) {
+    notifications.push(withWallClockTrigger(buildFixedContent('notice'), noticeAt, clock.timeZone));
+  }
+  notifications.push(...laterAlerts.slice(0, MAX_PENDING_NOTIFICATIONS - notifications.length));
 
   const reminderTimes = groups
     .filter(([{ kind }]) => kind !== 'followUp')
     .map(([{ fireAt }]) => fireAt);
   return {
     notifications: notifications.sort((a, b) => a.fireAt - b.fireAt),
-    predictedAlerts,
     itemsToAlert: armedItems.filter(({ isLow }) => isLow),
     coverage: {
       nextReminderAt: reminderTimes[0] ?? noticeAt,

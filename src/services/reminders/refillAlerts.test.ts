@@ -79,3 +79,42 @@ describe('an auto-dose item', () => {
     expect(app.listPendingTimes(/^refill/)).toEqual(['2027-01-26 10:00']);
   });
 });
+
+test('saving a paused, low item does not re-arm the alert', async () => {
+  const app = await startHeadlessApp();
+  await app.addItem({ quantity: 3_00 });
+  app.actions.setItemPaused(app.item.id, true);
+  await app.editItem({ notes: 'Ask the doctor' });
+  app.actions.setItemPaused(app.item.id, false);
+  await app.waitUntilIdle();
+  expect(app.listRefillAlerts()).toHaveLength(1);
+});
+
+test('a taper that ends a low period re-arms the alert', async () => {
+  const app = await startHeadlessApp();
+  const schedules = [
+    createScheduleDraft({ amount: 6_00, endDate: '2027-01-14' }),
+    createScheduleDraft({ startDate: '2027-01-15' }),
+  ];
+  await app.addItem({ autoDose: true, quantity: 20_00, schedules });
+  await app.setTime('2027-01-15 07:00');
+  await app.setTime('2027-01-25 07:00');
+  expect(app.listRefillAlerts()).toHaveLength(2);
+});
+
+test('alerts beyond the window take no slot from reminders', async () => {
+  const app = await startHeadlessApp();
+  for (let index = 0; index < 8; index++) await app.addItem({ autoDose: true });
+  expect(app.listPendingTimes()).toHaveLength(56);
+});
+
+test('an alert that comes before the evening dose that causes it says so', async () => {
+  const app = await startHeadlessApp();
+  await app.addItem({
+    autoDose: true,
+    quantity: 8_00,
+    schedules: [createScheduleDraft({ timeOfDay: '22:00' })],
+  });
+  await app.setTime('2027-01-14 19:00');
+  expect(app.listRefillAlerts()).toMatchObject([{ body: 'By tonight: 7 tablets · 7 days left' }]);
+});

@@ -14,6 +14,14 @@ describe('the window', () => {
     expect(app.listPendingTimes(/^notice/)).toEqual(['2027-01-21 08:00']);
   });
 
+  test('is extended to the next dose if it would hold none', async () => {
+    const app = await startWithItem({
+      schedules: [createScheduleDraft({ pattern: { type: 'monthly', dayOfMonth: 1 } })],
+    });
+    expect(app.listPendingTimes()).toEqual(['2027-02-01 08:00']);
+    expect(app.listPendingTimes(/^notice/)).toEqual(['2027-03-01 08:00']);
+  });
+
   test('has no notice without a later dose', async () => {
     const app = await startWithItem({
       schedules: [createScheduleDraft({ endDate: '2027-01-16' })],
@@ -80,6 +88,48 @@ test('marking a dose in the app dismisses its notification', async () => {
   await app.setTime('2027-01-14 08:00');
   await app.recordDose('taken');
   expect(app.notifications.displayed).toEqual([]);
+});
+
+test('a dose that was undone after an edit is not reminded with the new time and amount', async () => {
+  const app = await startWithItem();
+  await app.setTime('2027-01-14 08:00');
+  await app.recordDose('taken');
+  await app.editSchedules({ timeOfDay: '20:00', amount: 2_00 });
+  await app.recordDose('undo');
+  expect(app.listPendingTimes()[0]).toBe('2027-01-15 20:00');
+});
+
+test('a reminder whose time is skipped by flying east is shown at once', async () => {
+  const app = await startHeadlessApp({
+    timeZone: 'America/New_York',
+    localTime: '2027-01-13 12:00',
+  });
+  await app.addItem();
+  await app.setTime('2027-01-14 04:00');
+  await app.setTimeZone('Europe/London');
+  expect(app.notifications.displayed).toMatchObject([{ title: 'Vitamin D', hasActions: true }]);
+});
+
+test('reminders of auto-logged doses are dismissed after a day', async () => {
+  const app = await startWithItem({ autoDose: true });
+  await app.setTime('2027-01-17 09:00');
+  expect(app.notifications.displayed).toHaveLength(1);
+});
+
+test('an unanswered reminder stays displayed for days', async () => {
+  const app = await startWithItem();
+  await app.setTime('2027-01-17 09:00');
+  expect(app.notifications.displayed).toHaveLength(4);
+});
+
+test('old unanswered reminders are dismissed before they can block new ones', async () => {
+  const app = await startWithItem({
+    schedules: Array(5)
+      .fill(null)
+      .map(() => createScheduleDraft()),
+  });
+  await app.setTime('2027-01-18 09:00');
+  expect(app.notifications.displayed).toHaveLength(5);
 });
 
 test('a reminder names the amount, the instruction and the categories', async () => {
