@@ -21,10 +21,11 @@ export function PreviewApp(): ReactElement | null {
   useEffect(() => {
     // Fast Refresh runs effects again, and the simulated phone must start only once.
     if (window.preview) return;
-    void startPreview((platform) => {
+    void startPreview(async (platform) => {
       const store = createAppStore(platform);
       setApp(<App key={platform.createId()} store={store} />);
-      return waitUntilStarted(store);
+      await waitUntilStarted(store);
+      return store;
     }).then((controls) => {
       window.preview = controls;
     });

@@ -77,6 +77,7 @@ export async function startDevice(initialState: DeviceState): Promise<Device> {
     readRegionalFormat: () => REGIONAL_FORMATS[settings.region],
     createId: () => crypto.randomUUID(),
     playHapticTick: () => {},
+    moveScreenReaderFocus: () => {},
     setNativeColorScheme: () => {},
     appVersion: version,
     getSettings: () => settings,

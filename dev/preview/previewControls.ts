@@ -1,4 +1,6 @@
+import type { Settings } from '../../src/domain/settings';
 import type { NotificationAction, ReminderPermissions } from '../../src/platform/reminderScheduler';
+import type { AppState } from '../../src/store/appState';
 import type { SampleName } from '../sampleData/samples';
 import type { LocalTimeText } from '../standIns/manualClock';
 import type { SchedulerState } from '../standIns/memoryScheduler';
@@ -23,6 +25,10 @@ export interface PreviewControls {
   setOnline(isOnline: boolean): void;
   /** Affects the next attempt to open the database, such as `restartApp` or the app's Retry. */
   setDatabaseFailure(isDatabaseFailing: boolean): void;
+  /** Changes the app's own settings, also during onboarding. */
+  updateAppSettings(changes: Partial<Settings>): void;
+  /** Shows a state that only a fault causes. It lasts until the app's next write or clock tick. */
+  overrideAppState(state: Partial<AppState>): void;
   pressButton(notificationId: string, action: NotificationAction): Promise<void>;
   /** Restarts the app. */
   setApiUrl(apiUrl: string): Promise<void>;

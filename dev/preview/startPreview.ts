@@ -7,6 +7,7 @@ import figtreeSemiBold from '../../assets/fonts/Figtree-SemiBold.ttf';
 import { MINUTE_MS } from '../../src/domain/time';
 import { toLocalDateTime } from '../../src/domain/timeZone';
 import type { Platform } from '../../src/platform/platform';
+import type { AppStore } from '../../src/store/appStore';
 import { buildSampleDatabase } from '../sampleData/buildSampleDatabase';
 import { SAMPLES } from '../sampleData/samples';
 import { parseLocalTime, type LocalTimeText } from '../standIns/manualClock';
@@ -31,16 +32,16 @@ const FRESH_INSTALL = { scheduler: FRESH_SCHEDULER_STATE, token: null, databaseB
 
 /** Calls `launchApp` now and again on every restart, each time with a new platform. */
 export async function startPreview(
-  launchApp: (platform: Platform) => Promise<void>,
+  launchApp: (platform: Platform) => Promise<AppStore>,
 ): Promise<PreviewControls> {
   const [savedState] = await Promise.all([loadDeviceState(), loadFonts(FONTS)]);
   let device: Device = await startDevice(savedState);
-  await launchApp(device);
+  let store: AppStore = await launchApp(device);
 
   async function restart(update: Partial<DeviceState>): Promise<void> {
     device.stop();
     device = await startDevice({ ...device.exportState(), ...update });
-    await launchApp(device);
+    store = await launchApp(device);
   }
 
   function getOffsetMs(localTime: LocalTimeText): number {
@@ -74,6 +75,8 @@ export async function startPreview(
     setPromptAnswer: (promptAnswer) => device.scheduler.state.setState({ promptAnswer }),
     setOnline: (isOnline) => device.updateSettings({ isOnline }),
     setDatabaseFailure: (isDatabaseFailing) => device.updateSettings({ isDatabaseFailing }),
+    updateAppSettings: (changes) => void store.actions.updateSettings(changes),
+    overrideAppState: (state) => store.state.setState(state),
     async pressButton(notificationId, action) {
       await device.scheduler.pressButton(notificationId, action);
     },

@@ -13,6 +13,7 @@ import { Button } from './Button';
 import { ColorPicker } from './ColorPicker';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
+import { UnsavedInputGuard } from './UnsavedInputGuard';
 
 interface CategorySheetProps {
   /** `null` creates a category. */
@@ -54,6 +55,7 @@ export function CategorySheet({
 
   return (
     <Sheet title={t(category ? 'categories.edit' : 'categories.create')} onClose={onClose}>
+      {form.formState.isDirty && <UnsavedInputGuard />}
       <TextField
         label={t('categories.name')}
         placeholder={t('categories.namePlaceholder')}

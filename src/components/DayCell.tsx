@@ -70,7 +70,7 @@ export const DayCell = memo(function DayCell({
 const useStyles = createThemedStyles(({ colors, isLargeText }) => {
   const diameter = isLargeText ? 40 : 35;
   return {
-    // Seven cells share the width, which leaves each under 48 dp only on phones narrower than 352 dp.
+    // Seven cells share the width, which leaves each under 48 dp only on phones narrower than 336 dp.
     cell: { alignSelf: 'stretch', alignItems: 'center', minWidth: 0 },
     weekday: { marginBottom: spacing.xxs },
     circle: {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, FLOATING_SHADOW, radii, spacing } from '../theme';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -39,7 +39,6 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  useAnnouncement(title);
   return (
     <Overlay onRequestClose={onCancel}>
       <Scrim onPress={() => onConfirm && onCancel()} />
@@ -51,9 +50,7 @@ export function Dialog({
           style={styles.dialog}
         >
           <ScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" variant="sheetTitle">
-              {title}
-            </Text>
+            <OverlayTitle title={title} />
             <Text color="secondary" style={styles.message}>
               {message}
             </Text>
@@ -74,22 +71,27 @@ export function Dialog({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   container: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.gutter,
+    padding: isLargeText ? spacing.sm : spacing.gutter,
     pointerEvents: 'box-none',
   },
   dialog: {
     flexShrink: 1,
     width: '100%',
     maxWidth: 360,
+    overflow: 'hidden',
     borderRadius: radii.panel,
     backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  content: {
+    gap: spacing.sm,
+    padding: isLargeText ? spacing.gutter : spacing.xl,
+    paddingBottom: spacing.md,
+  },
   message: { marginBottom: spacing.md },
 }));

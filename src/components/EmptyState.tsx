@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, spacing, type Tone } from '../theme';
+import { createThemedStyles, spacing, useIsLargeText, type Tone } from '../theme';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Illustration } from './Illustration';
@@ -13,9 +13,11 @@ interface EmptyStateProps {
   tone?: Tone;
   title: string;
   message: string;
-  /** Replaces the illustration with a tile, for a panel that has half the screen. */
+  /** Replaces the illustration with a tile, for a panel that has half the screen. Large text does too. */
   isCompact?: boolean;
   action?: { label: string; icon?: LucideIcon; onPress(): void };
+  /** A second, lesser action. */
+  children?: ReactNode;
 }
 
 /** Centers itself in the free space of a scroll container. */
@@ -26,11 +28,13 @@ export function EmptyState({
   message,
   isCompact = false,
   action,
+  children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      {isCompact ? (
+      {isCompact || isLargeText ? (
         <View style={styles.tile}>
           <IconTile icon={icon} tone={tone} size={56} />
         </View>
@@ -45,7 +49,12 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.actions}>
+          <Button {...action} />
+          {children}
+        </View>
+      )}
     </View>
   );
 }
@@ -59,5 +68,6 @@ const useStyles = createThemedStyles(({ isLargeText }) => ({
     paddingVertical: spacing.lg,
   },
   tile: { alignSelf: 'center', marginBottom: -spacing.sm },
+  actions: { gap: spacing.sm },
   texts: { gap: spacing.sm },
 }));

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ import { Button } from './Button';
 import { DateTimeField } from './DateTimeField';
 import { EqualColumns } from './EqualColumns';
 import { TextField } from './TextField';
+import { UnsavedInputGuard } from './UnsavedInputGuard';
 
 interface IntakeFormProps {
   initialIntake: Intake;
@@ -36,12 +38,18 @@ export function IntakeForm({
   const describeStock = useStockAfterDose();
   const clock = useAppState((state) => state.clock);
   const today = useAppState((state) => state.today);
-  const [amountText, setAmountText] = useState(formatNumber(initialIntake.amount));
-  const [at, setAt] = useState(initialIntake.at);
+  // `initialIntake` can follow the clock, so it is read once.
+  const [initial] = useState({
+    amountText: formatNumber(initialIntake.amount),
+    at: initialIntake.at,
+  });
+  const [amountText, setAmountText] = useState(initial.amountText);
+  const [at, setAt] = useState(initial.at);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const parsed = parseAmount(amountText);
   const amount = 'value' in parsed ? parsed.value : null;
+  const isEdited = !isEqual({ amountText, at }, initial);
   const isInFuture = isIntakeInFuture(at, clock);
 
   function submit(): void {
@@ -51,6 +59,7 @@ export function IntakeForm({
 
   return (
     <View style={styles.form}>
+      {isEdited && <UnsavedInputGuard />}
       <TextField
         label={t('dose.intake.amount')}
         value={amountText}

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useAppState } from '../hooks/useAppStore';
+import { useActions, useAppState } from '../hooks/useAppStore';
 import { useBackButton } from '../hooks/useBackButton';
 import { OverlayStackContext } from './overlayStack';
 
@@ -32,6 +32,10 @@ export function Overlay({ onRequestClose, children }: OverlayProps): null {
   useEffect(() => {
     if (hasNavigationRequest) requestClose();
   }, [hasNavigationRequest]);
+
+  // An earlier snackbar would cover this overlay, and its Undo would be mistaken for one of its actions.
+  const { hideSnackbar } = useActions();
+  useLayoutEffect(() => hideSnackbar(), [hideSnackbar]);
 
   // A layout effect hands new props over in the same frame, which a controlled input requires.
   useLayoutEffect(() => {

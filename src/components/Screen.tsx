@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHideSnackbarOnLeave } from '../hooks/useHideSnackbarOnLeave';
 import { useBottomInset } from '../hooks/usePanelContentStyle';
 import { createThemedStyles, spacing } from '../theme';
 import { useHasOverlay } from './overlayStack';
@@ -35,6 +36,7 @@ export function Screen({
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const hasOverlay = useHasOverlay();
+  useHideSnackbarOnLeave();
   const Body = hasPanel ? Panel : View;
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>

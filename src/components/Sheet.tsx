@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
@@ -13,10 +13,13 @@ import {
   spacing,
   useIsLargeText,
 } from '../theme';
+import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
+import { UnsavedInputContext } from './UnsavedInputGuard';
 
 interface SheetProps {
   title: string;
@@ -25,8 +28,7 @@ interface SheetProps {
   leading?: ReactNode;
   /** Called by the close button, the backdrop, a swipe down and Android's back button. */
   onClose(): void;
-  /** Turn off when `onClose` may keep the sheet open, such as to ask about unsaved input. */
-  canSwipeToClose?: boolean;
+  /** May hold an `UnsavedInputGuard`. */
   children: ReactNode;
 }
 
@@ -47,66 +49,70 @@ function SheetHandle(): ReactElement {
 }
 
 /** A bottom sheet that is open while it is mounted. It fits its content and scrolls when taller. */
-export function Sheet({
-  title,
-  subtitle,
-  leading,
-  onClose,
-  canSwipeToClose = true,
-  children,
-}: SheetProps): ReactElement {
+export function Sheet({ title, subtitle, leading, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (hasUnsavedInput) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
   const subtitleText = subtitle ? (
     <Text variant="detail" color="secondary">
       {subtitle}
     </Text>
   ) : null;
   return (
-    <Overlay onRequestClose={onClose}>
-      <Scrim onPress={onClose} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        topInset={insets.top + spacing.xl}
-        enablePanDownToClose={canSwipeToClose}
-        keyboardBlurBehavior="restore"
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={onClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            <View style={styles.header}>
-              {!isLargeText && leading}
-              <View style={styles.titles}>
-                <Text role="heading" variant="sheetTitle">
-                  {title}
-                </Text>
-                {!isLargeText && subtitleText}
+    <>
+      <Overlay onRequestClose={requestClose}>
+        <Scrim onPress={requestClose} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          topInset={insets.top + spacing.xl}
+          enablePanDownToClose={!hasUnsavedInput}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              role="dialog"
+              aria-label={title}
+              onAccessibilityEscape={requestClose}
+              style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            >
+              <View style={styles.header}>
+                {!isLargeText && leading}
+                <View style={styles.titles}>
+                  <OverlayTitle title={title} />
+                  {!isLargeText && subtitleText}
+                </View>
+                <IconButton
+                  icon={X}
+                  label={t('components.close')}
+                  color="secondary"
+                  isFilled
+                  onPress={requestClose}
+                />
               </View>
-              <IconButton
-                icon={X}
-                label={t('components.close')}
-                color="secondary"
-                isFilled
-                onPress={onClose}
-              />
+              {isLargeText && subtitleText}
+              <UnsavedInputContext value={setHasUnsavedInput}>{children}</UnsavedInputContext>
             </View>
-            {isLargeText && subtitleText}
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </Overlay>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Overlay>
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
   );
 }
 

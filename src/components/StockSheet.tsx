@@ -19,6 +19,7 @@ import { SelectableChip } from './SelectableChip';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
+import { UnsavedInputGuard } from './UnsavedInputGuard';
 import { WrapRow } from './WrapRow';
 
 export interface StockSuggestion {
@@ -76,6 +77,7 @@ export function StockSheet({
       leading={<ItemTile unit={item.unit} color={item.color} />}
       onClose={onClose}
     >
+      {form.formState.isDirty && <UnsavedInputGuard />}
       <TextField
         label={t(`itemDetail.${action}.field`)}
         suffix={t(`common.unit.${item.unit}_other`)}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
@@ -19,6 +19,7 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
   /** Limits the user's text scale where the container cannot grow, such as a calendar cell. */
   maxScale?: number;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({

@@ -8,7 +8,7 @@ import type { Queries } from '../store/queries';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
 
-function useAppStore(): AppStore {
+export function useAppStore(): AppStore {
   const store = useContext(AppStoreContext);
   if (!store) throw new Error('useAppStore requires an AppStoreContext provider');
   return store;

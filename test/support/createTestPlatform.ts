@@ -83,6 +83,7 @@ export async function createTestPlatform(options: TestPlatformOptions = {}): Pro
     readRegionalFormat: () => ({ ...REGIONAL_FORMATS['en-GB'], ...options.regionalFormat }),
     createId: () => randomUUID(),
     playHapticTick: () => {},
+    moveScreenReaderFocus: () => {},
     setNativeColorScheme: () => {},
     appVersion: '1.0.0',
     closeApp() {

@@ -11,12 +11,13 @@ import { ListRow } from '../ListRow';
 const ANSWERS = ['taken', 'auto', 'skipped'] as const;
 
 interface CollapsedDosesProps {
+  title: string;
   doses: readonly Dose[];
   onExpand(): void;
 }
 
-/** Stands for the cards of a time whose doses are all answered. */
-export function CollapsedDoses({ doses, onExpand }: CollapsedDosesProps): ReactElement {
+/** Stands for the cards of doses that are all answered. */
+export function CollapsedDoses({ title, doses, onExpand }: CollapsedDosesProps): ReactElement {
   const { t } = useTranslation();
   const counts = ANSWERS.flatMap((answer) => {
     const count = doses.filter(
@@ -28,7 +29,7 @@ export function CollapsedDoses({ doses, onExpand }: CollapsedDosesProps): ReactE
     <ListGroup>
       <ListRow
         icon={CheckCheck}
-        title={t('dose.collapsed.title', { count: doses.length })}
+        title={title}
         description={counts.join(' · ')}
         trailing={<Icon icon={ChevronDown} size={20} />}
         isExpanded={false}

@@ -28,7 +28,7 @@ export function DoseGroupHeader({ timeOfDay, doses }: DoseGroup): ReactElement {
         <Text role="heading" variant="section" isTabular>
           {time}
         </Text>
-        {!isLargeText && (
+        {!isLargeText && doses.some(({ isExtra }) => !isExtra) && (
           <Text variant="detail" color="secondary">
             {t(`common.period.${getDayPeriod(timeOfDay)}`)}
           </Text>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DoseGroup } from '../../domain/dayDoses';
@@ -21,6 +22,7 @@ export function DoseGroupSection({
   canCollapse,
   onOpenDose,
 }: DoseGroupSectionProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
@@ -28,7 +30,11 @@ export function DoseGroupSection({
       <DoseGroupHeader {...group} />
       <View style={[styles.cards, isTimeline && styles.timeline]}>
         {canCollapse && !isExpanded ? (
-          <CollapsedDoses doses={group.doses} onExpand={() => setIsExpanded(true)} />
+          <CollapsedDoses
+            title={t('dose.collapsed.title', { count: group.doses.length })}
+            doses={group.doses}
+            onExpand={() => setIsExpanded(true)}
+          />
         ) : (
           group.doses.map((dose) => <DoseCard key={dose.id} dose={dose} onOpen={onOpenDose} />)
         )}

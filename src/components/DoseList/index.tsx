@@ -1,12 +1,15 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { canCollapseGroup, groupDosesByTime } from '../../domain/dayDoses';
 import type { Dose } from '../../domain/dose';
-import { useActions } from '../../hooks/useAppStore';
+import { useAppState } from '../../hooks/useAppStore';
 import { spacing } from '../../theme';
 import { DoseSheet } from '../DoseSheet';
+import { CollapsedDoses } from './CollapsedDoses';
 import { DoseGroupSection } from './DoseGroupSection';
+import { listEarlierDoses } from './earlierDoses';
 
 interface DoseListProps {
   doses: readonly Dose[];
@@ -16,27 +19,30 @@ interface DoseListProps {
 
 /** One day's doses by time, with everything that edits them. */
 export function DoseList({ doses, isTimeline = false }: DoseListProps): ReactElement {
-  const { hideSnackbar } = useActions();
+  const { t } = useTranslation();
   const [openedDose, setOpenedDose] = useState<Dose | null>(null);
-
-  const openSheet = useCallback(
-    (dose: Dose): void => {
-      // The snackbar's Undo belongs to the previous dose and would be mistaken for this one's.
-      hideSnackbar();
-      setOpenedDose(dose);
-    },
-    [hideSnackbar],
-  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isToday = useAppState((state) => doses[0]?.localDate === state.today);
+  const earlierDoses = isToday && !isTimeline && !isExpanded ? listEarlierDoses(doses) : [];
 
   return (
     <View style={styles.list}>
-      {groupDosesByTime(doses).map((group) => (
+      {earlierDoses.length > 0 && (
+        <View style={styles.earlierDoses}>
+          <CollapsedDoses
+            title={t('dose.collapsed.earlierTitle', { count: earlierDoses.length })}
+            doses={earlierDoses}
+            onExpand={() => setIsExpanded(true)}
+          />
+        </View>
+      )}
+      {groupDosesByTime(doses.slice(earlierDoses.length)).map((group) => (
         <DoseGroupSection
           key={group.timeOfDay}
           group={group}
           isTimeline={isTimeline}
-          canCollapse={!isTimeline && canCollapseGroup(group, doses)}
-          onOpenDose={openSheet}
+          canCollapse={!isTimeline && !isExpanded && canCollapseGroup(group, doses)}
+          onOpenDose={setOpenedDose}
         />
       ))}
       {openedDose && (
@@ -50,4 +56,7 @@ export function DoseList({ doses, isTimeline = false }: DoseListProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ list: { marginTop: -spacing.sm } });
+const styles = StyleSheet.create({
+  list: { marginTop: -spacing.sm },
+  earlierDoses: { marginTop: spacing.sm },
+});

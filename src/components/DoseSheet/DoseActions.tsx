@@ -41,10 +41,13 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
   // With large text a row has no tile, and only its chevron shows that it can be pressed.
   const answerTrailing = useIsLargeText() ? undefined : null;
   const isTaken = dose.status === 'taken';
-  const stockUnchanged = t('dose.sheet.stockUnchanged');
-  const stockReturned = t('dose.sheet.stockReturned', {
-    quantity: formatQuantity(dose.amount, dose.unit),
-  });
+  const stockUnchanged = stock === null ? undefined : t('dose.sheet.stockUnchanged');
+  const stockReturned =
+    stock === null
+      ? undefined
+      : t('dose.sheet.stockReturned', {
+          quantity: formatQuantity(dose.amount, dose.unit),
+        });
 
   function answer(action: DoseAction): void {
     if (recordDoses([dose], action)) onDone();

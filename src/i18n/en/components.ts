@@ -8,6 +8,12 @@ export const components = {
   labelledValue: '{{label}}: {{value}}',
   categoryFilter: { label: 'Filter by category', all: 'All' },
   tab: { Today: 'Today', Items: 'Items', Calendar: 'Calendar', Settings: 'Settings' },
+  discardDialog: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   color: {
     violet: 'Violet',
     blue: 'Blue',

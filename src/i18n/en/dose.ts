@@ -5,6 +5,7 @@ export const dose = {
   takeAllAt: 'Take all at {{time}}',
   collapsed: {
     title: 'Show {{count}} doses',
+    earlierTitle: 'Show {{count}} earlier doses',
     taken: '{{count}} taken',
     skipped: '{{count}} skipped',
     auto: '{{count}} $t(common.autoBadge)',

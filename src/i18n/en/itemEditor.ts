@@ -85,10 +85,4 @@ export const itemEditor = {
     message: 'Its schedule and reminders are removed. Past doses stay in Calendar and exports.',
   },
   deleted: '{{name}} deleted',
-  discardDialog: {
-    title: 'Discard your changes?',
-    message: 'What you entered hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
 } as const;

@@ -2,7 +2,7 @@ export const items = {
   title: 'Items',
   count_one: '{{count}} item',
   count_other: '{{count}} items',
-  lowCount: '{{count}} running low',
+  lowCount: '{{count}}\u00a0running\u00a0low',
   add: 'Add item',
   lowStock: 'Low stock',
   daysLeftUnit_one: 'day left',

@@ -10,6 +10,7 @@ export const today = {
     title: 'Add your first item',
     message: 'Add a medicine or supplement. We’ll remind you when to take it and when to buy more.',
     action: 'Add item',
+    restore: 'Restore a backup',
   },
   nothingDue: {
     title: 'Nothing due',

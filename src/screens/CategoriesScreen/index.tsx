@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { CategorySheet } from '../../components/CategorySheet';
 import { EmptyState } from '../../components/EmptyState';
 import { Fab } from '../../components/Fab';
-import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PanelScrollView } from '../../components/PanelScrollView';
@@ -48,7 +47,8 @@ export function CategoriesScreen(): ReactElement {
             {categories.map((category) => (
               <ListRow
                 key={category.id}
-                leading={<IconTile icon={Tag} tone={category.color} size={40} />}
+                icon={Tag}
+                tone={category.color}
                 title={category.name}
                 value={describeItemCount(category.id)}
                 onPress={() => setEditedCategory(category)}

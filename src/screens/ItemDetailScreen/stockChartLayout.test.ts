@@ -13,6 +13,17 @@ test('the projection reaches zero at the run-out time', () => {
   });
 });
 
+test('the line slopes through doses and rises vertically at a refill', () => {
+  const levels = [...LEVELS, { at: 40 * DAY_MS, quantity: 40_00 }];
+
+  expect(layOutStockChart(levels, null)?.history).toEqual([
+    { x: 0, y: 1 },
+    { x: 0.5, y: 0.5 },
+    { x: 1, y: 0.5 },
+    { x: 1, y: 1 },
+  ]);
+});
+
 test('a long supply is cut off after 60 days, at the level of that day', () => {
   expect(layOutStockChart(LEVELS, 140 * DAY_MS)).toMatchObject({
     to: 80 * DAY_MS,

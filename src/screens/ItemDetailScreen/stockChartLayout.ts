@@ -13,7 +13,7 @@ export interface ChartPoint {
 export interface StockChartLayout {
   from: Instant;
   to: Instant;
-  /** A step line that ends at `current`. */
+  /** Slopes down through doses, rises vertically at refills, and ends at `current`. */
   history: ChartPoint[];
   current: ChartPoint;
   /** The end of the projected line, or `null` when the stock is not being used up. */
@@ -42,10 +42,11 @@ export function layOutStockChart(
   return {
     from,
     to,
-    history: levels.flatMap(({ at, quantity }, index) => [
-      toPoint(at, levels[index - 1]?.quantity ?? quantity),
-      toPoint(at, quantity),
-    ]),
+    history: levels.flatMap(({ at, quantity }, index) => {
+      const previousQuantity = levels[index - 1]?.quantity ?? quantity;
+      const point = toPoint(at, quantity);
+      return quantity > previousQuantity ? [toPoint(at, previousQuantity), point] : [point];
+    }),
     current: toPoint(last.at, last.quantity),
     projection: remainingMs > 0 ? toPoint(to, last.quantity * (1 - futureMs / remainingMs)) : null,
   };

@@ -43,7 +43,7 @@ export function ItemsScreen({ navigation }: TabScreenProps<'Items'>): ReactEleme
       header={
         <TabHeader
           title={t('items.title')}
-          subtitle={subtitle}
+          subtitle={allItems.length > 0 ? subtitle : undefined}
           actions={
             <>
               <IconButton

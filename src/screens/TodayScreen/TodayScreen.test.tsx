@@ -74,6 +74,7 @@ describe('marking doses', () => {
       ...TWO_ITEMS,
       { name: 'Iron' },
       { name: 'B12' },
+      { name: 'Unmarked earlier', schedules: [createScheduleDraft({ timeOfDay: '07:30' })] },
       eveningItem,
     ]);
     await app.press('Take all at 08:00');
@@ -82,6 +83,25 @@ describe('marking doses', () => {
     await app.press('Show 4 doses');
     expect(getButton(/^Zinc, 08:00/)).toBeOnTheScreen();
   });
+
+  it('collapses the day’s first answered times into one row once a later dose is due', async () => {
+    const schedules = (['08:00', '13:00', '18:00'] as const).map((timeOfDay) =>
+      createScheduleDraft({ timeOfDay }),
+    );
+    const app = await renderWithItems(TWO_ITEMS.map((item) => ({ ...item, schedules })));
+    await app.press('Take all at 08:00');
+    await app.press('Take all at 13:00');
+    await app.setTime('2027-01-14 18:00');
+    expect(screen.getAllByRole('button', { name: /^Zinc, / })).toHaveLength(1);
+    await app.press('Show 4 earlier doses');
+    expect(screen.getAllByRole('button', { name: /^Zinc, / })).toHaveLength(3);
+  });
+});
+
+test('an empty Today leads to restoring a backup', async () => {
+  const app = await renderWithItems([]);
+  await app.press('Restore a backup');
+  expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
 });
 
 describe('the selected day', () => {

@@ -1,4 +1,3 @@
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,6 @@ import { BackToTodayFab } from '../../components/BackToTodayFab';
 import { Button } from '../../components/Button';
 import { CategoryFilter } from '../../components/CategoryFilter';
 import { DoseList } from '../../components/DoseList';
-import { EmptyState } from '../../components/EmptyState';
 import { ExtraDoseSheet } from '../../components/ExtraDoseSheet';
 import { PanelScrollView } from '../../components/PanelScrollView';
 import { Screen } from '../../components/Screen';
@@ -22,6 +20,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { AllDoneBanner } from './components/AllDoneBanner';
 import { DayProgress } from './components/DayProgress';
 import { LowStockStrip } from './components/LowStockStrip';
+import { NoItems } from './components/NoItems';
 import { NothingDue } from './components/NothingDue';
 import { ReminderBanner } from './components/ReminderBanner';
 import { WeekStrip } from './components/WeekStrip';
@@ -64,18 +63,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>): ReactElement {
         <LowStockStrip />
         {doses.length > 0 && <DoseList doses={doses} />}
         {doses.length === 0 && hasItems && <NothingDue date={date} onSelectDate={selectDate} />}
-        {doses.length === 0 && !hasItems && (
-          <EmptyState
-            icon={PillBottle}
-            title={t('today.empty.title')}
-            message={t('today.empty.message')}
-            action={{
-              label: t('today.empty.action'),
-              icon: Plus,
-              onPress: () => props.navigation.navigate('ItemEditor'),
-            }}
-          />
-        )}
+        {doses.length === 0 && !hasItems && <NoItems />}
         {isToday && progress.totalCount > 0 && progress.unmarkedCount === 0 && <AllDoneBanner />}
         {isToday && hasVisibleItems && (
           <Button

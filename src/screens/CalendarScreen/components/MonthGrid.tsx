@@ -8,6 +8,7 @@ import type { DaySummary } from '../../../domain/daySummary';
 import { listWeekdays } from '../../../domain/localDate';
 import type { LocalDate } from '../../../domain/time';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useWeekPadding } from '../../../hooks/useWeekPadding';
 import { spacing } from '../../../theme';
 
 interface MonthGridProps {
@@ -18,7 +19,7 @@ interface MonthGridProps {
 }
 
 // The library reads its theme once, so this one has no color that depends on the color scheme.
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 2 };
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 4 };
 
 /** The library passes only its own props to `dayComponent`. */
 const MonthContext = createContext<MonthGridProps | null>(null);
@@ -59,6 +60,7 @@ function WeekdayRow(): ReactElement {
 
 export function MonthGrid(props: MonthGridProps): ReactElement {
   const { format } = useFormatter();
+  const padding = useWeekPadding();
   return (
     <MonthContext value={props}>
       <Calendar
@@ -70,14 +72,13 @@ export function MonthGrid(props: MonthGridProps): ReactElement {
         customHeader={WeekdayRow}
         dayComponent={GridDay}
         theme={CALENDAR_THEME}
-        style={styles.grid}
+        style={{ paddingLeft: padding, paddingRight: padding }}
       />
     </MonthContext>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingLeft: spacing.sm, paddingRight: spacing.sm },
   weekdays: { flexDirection: 'row', paddingBottom: spacing.xxs },
   weekday: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EqualColumns } from '../../../components/EqualColumns';
+import { IconButton } from '../../../components/IconButton';
 import { ItemTile } from '../../../components/ItemTile';
 import { NameLookupSheet } from '../../../components/NameLookupSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -15,6 +16,9 @@ import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { spacing } from '../../../theme';
 import { useItemField } from '../itemFormContext';
 import { FormTextField } from './FormTextField';
+
+/** A longer name needs the room, so the lookup button shrinks to its icon. */
+const MAX_NAME_LENGTH_BESIDE_BUTTON = 14;
 
 export function BasicsCard({ needsRecount }: { needsRecount: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -26,15 +30,27 @@ export function BasicsCard({ needsRecount }: { needsRecount: boolean }): ReactEl
   const quantityInput = useRef<TextInput>(null);
   const [isLookupOpen, setIsLookupOpen] = useState(false);
 
+  const openLookup = (): void => setIsLookupOpen(true);
   const lookupButton = (
     <Button
       variant="text"
       icon={Search}
       label={t('itemEditor.lookUpName')}
-      onPress={() => setIsLookupOpen(true)}
+      onPress={openLookup}
       style={styles.lookupButton}
     />
   );
+  const inlineLookupButton =
+    name.value.length > MAX_NAME_LENGTH_BESIDE_BUTTON ? (
+      <IconButton
+        icon={Search}
+        color="accent"
+        label={t('itemEditor.lookUpName')}
+        onPress={openLookup}
+      />
+    ) : (
+      lookupButton
+    );
 
   return (
     <Card>
@@ -47,7 +63,7 @@ export function BasicsCard({ needsRecount }: { needsRecount: boolean }): ReactEl
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => quantityInput.current?.focus()}
-        trailing={!isNarrow && lookupButton}
+        trailing={!isNarrow && inlineLookupButton}
       />
       {isNarrow && lookupButton}
       <SegmentedControl

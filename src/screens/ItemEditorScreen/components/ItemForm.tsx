@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
+import { DiscardDialog } from '../../../components/DiscardDialog';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import type { ItemWithRelations } from '../../../domain/item';
@@ -96,15 +96,7 @@ export function ItemForm({ item }: { item: ItemWithRelations | null }): ReactEle
         </FormScrollView>
       </Screen>
       {leaveGuard.isAsking && (
-        <Dialog
-          title={t('itemEditor.discardDialog.title')}
-          message={t('itemEditor.discardDialog.message')}
-          confirmLabel={t('itemEditor.discardDialog.confirm')}
-          cancelLabel={t('itemEditor.discardDialog.cancel')}
-          isDestructive
-          onConfirm={leaveGuard.confirm}
-          onCancel={leaveGuard.cancel}
-        />
+        <DiscardDialog onDiscard={leaveGuard.confirm} onCancel={leaveGuard.cancel} />
       )}
     </FormProvider>
   );

@@ -13,6 +13,7 @@ import { addDays, countDaysBetween, getWeekRange } from '../../../domain/localDa
 import type { LocalDate } from '../../../domain/time';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useDaySummaries } from '../../../hooks/useDayDoses';
+import { useWeekPadding } from '../../../hooks/useWeekPadding';
 import { spacing } from '../../../theme';
 
 /** Weeks on each side of the current one. Calendar reaches further. */
@@ -33,8 +34,9 @@ function Week({
   onSelect,
 }: WeekStripProps & { firstDate: LocalDate; width: number }): ReactElement {
   const days = useDaySummaries({ from: firstDate, to: addDays(firstDate, 6) });
+  const paddingHorizontal = useWeekPadding();
   return (
-    <View style={[styles.week, { width }]}>
+    <View style={[styles.week, { width, paddingHorizontal }]}>
       {days.map(({ date, status }) => (
         <View key={date} style={styles.day}>
           <DayCell
@@ -108,6 +110,6 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactElem
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0 },
-  week: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingBottom: spacing.xxs },
+  week: { flexDirection: 'row', paddingBottom: spacing.xxs },
   day: { flex: 1 },
 });
