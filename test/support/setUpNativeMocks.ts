@@ -1,5 +1,7 @@
 import { setUpTests } from 'react-native-reanimated';
 
+import { muteLibraryWarnings } from './muteLibraryWarnings';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -12,3 +14,4 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 setUpTests();
+muteLibraryWarnings();
