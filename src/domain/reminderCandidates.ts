@@ -60,7 +60,7 @@ function listCandidatesUntil(windowEnd: Instant, inputs: CandidateInputs): Remin
 
       const staysUnanswered = record
         ? true
-        : !item.autoDose && dose.scheduledAt >= schedule.effectiveFrom;
+        : !item.autoDose && dose.scheduledAt > schedule.effectiveFrom;
       if (followUpMinutes !== null && staysUnanswered && !snoozedDoseIds.has(dose.id)) {
         const fireAt = dose.scheduledAt + followUpMinutes * MINUTE_MS;
         if (fireAt > now) followUps.push({ kind: 'followUp', dose, fireAt });

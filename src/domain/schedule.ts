@@ -33,7 +33,7 @@ export interface ScheduleFields {
 export interface Schedule extends ScheduleFields {
   id: string;
   itemId: string;
-  /** When the schedule was created, changed or resumed. Catch-up ignores earlier occurrences. */
+  /** When the schedule was created, changed or resumed. Catch-up records only later occurrences. */
   effectiveFrom: Instant;
 }
 

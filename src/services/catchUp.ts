@@ -35,7 +35,7 @@ function recordElapsedOccurrences(context: WriteContext, from: LocalDate): void 
     for (const occurrence of generateOccurrences(getRunningSchedules(item), from, today)) {
       if (recordedIds.has(occurrence.id)) continue;
       const at = getOccurrenceInstant(occurrence, clock.timeZone);
-      if (at > clock.now || at < occurrence.schedule.effectiveFrom) continue;
+      if (at > clock.now || at <= occurrence.schedule.effectiveFrom) continue;
 
       const unmarked = createUnmarkedRecord(createId(), item, occurrence, clock.timeZone);
       const { record, stockChanges } = item.autoDose
