@@ -4,6 +4,8 @@ import type { ConsoleMessage, Page } from '@playwright/test';
 const IGNORED_MESSAGES = [
   // Chromium logs every failed request, including those that the app handles, such as a 404 for "no backup".
   /^Failed to load resource/,
+  // A development bundle notes the setting that the accessibility tests turn on.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 function isProblem(message: ConsoleMessage): boolean {

@@ -8,6 +8,10 @@ export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
 
+export function selectOption(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
 export function fillField(page: Page, name: string, text: string): Promise<void> {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
