@@ -28,7 +28,7 @@ export function AccountCard({
       <View style={styles.summary}>
         {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.texts}>
-          <Text weight="semiBold">{title}</Text>
+          <Text variant="name">{title}</Text>
           <Text variant="detail" color="secondary">
             {message}
           </Text>

@@ -57,7 +57,8 @@ function BackupCard({
     <AccountCard
       icon={summary ? CloudCheck : CloudUpload}
       tone={summary ? 'accent' : 'neutral'}
-      title={link.email}
+      // The zero-width space lets a long address wrap at the @ and not inside a word.
+      title={link.email.replace('@', '\u200b@')}
       message={summary ? t('account.lastBackup', { summary }) : t('account.neverBackedUp')}
     >
       {children}
