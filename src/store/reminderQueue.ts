@@ -21,6 +21,7 @@ export function createReminderQueue(
   getDatabase: () => Database,
 ): ReminderQueue {
   let tail = Promise.resolve();
+  let syncedTimeZone = state.getState().clock.timeZone;
   let testReminderAt: Instant | null = null;
 
   function enqueue(task: () => Promise<void>): Promise<void> {
@@ -33,8 +34,10 @@ export function createReminderQueue(
 
   function sync(requestedScope: SyncScope): Promise<void> {
     return enqueue(async () => {
-      // After a failure the pending list may name alarms that were never set.
-      const scope = state.getState().hasReminderError ? 'all' : requestedScope;
+      // The pending list shows neither an alarm that failed to be set nor the zone of a trigger.
+      const { hasReminderError, clock } = state.getState();
+      const scope = hasReminderError || clock.timeZone !== syncedTimeZone ? 'all' : requestedScope;
+      syncedTimeZone = clock.timeZone;
       const { permissions, coverage, errors } = await syncReminders(
         getDatabase(),
         platform,
