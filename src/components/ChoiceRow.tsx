@@ -8,7 +8,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 interface ChoiceRowProps extends Pick<
   ListRowProps,
-  'title' | 'description' | 'icon' | 'tone' | 'leading' | 'isDisabled'
+  'title' | 'description' | 'icon' | 'tone' | 'leading'
 > {
   role: 'checkbox' | 'radio';
   isChecked: boolean;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { DayStatus } from '../domain/daySummary';
 import { createThemedStyles, radii } from '../theme';
 
-/** A day's worst status, told apart by shape as well as color: dot, dash, ring or speck. */
+/** A day's worst status, told apart by shape as well as color: dot, dash, ring or small dot. */
 export function DayMark({ status }: { status: DayStatus }): ReactElement {
   const styles = useStyles();
   return (

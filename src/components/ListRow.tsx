@@ -25,7 +25,6 @@ export interface ListRowProps {
   role?: 'button' | 'link' | 'switch' | 'checkbox' | 'radio';
   isChecked?: boolean;
   isExpanded?: boolean;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -42,7 +41,6 @@ export function ListRow({
   role,
   isChecked,
   isExpanded,
-  isDisabled,
   style,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
@@ -80,7 +78,6 @@ export function ListRow({
       accessibilityHint={description}
       aria-checked={isChecked}
       aria-expanded={isExpanded}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.row, style]}
     >

@@ -5,7 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHideSnackbarOnLeave } from '../hooks/useHideSnackbarOnLeave';
-import { useBottomInset } from '../hooks/usePanelContentStyle';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { createThemedStyles, spacing } from '../theme';
 import { useHasOverlay } from './overlayStack';
 import { Panel } from './Panel';

@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 interface StepperProps {
   /** Names the buttons: "Decrease <label>" and "Increase <label>". */
   label: string;
-  /** The value as text, or an input that shows it. */
-  children: string | ReactElement;
+  /** The input that shows the value. */
+  children: ReactElement;
   onDecrement(): void;
   onIncrement(): void;
   canDecrement?: boolean;
@@ -36,13 +35,7 @@ export function Stepper({
         isDisabled={!canDecrement}
         onPress={onDecrement}
       />
-      {typeof children === 'string' ? (
-        <Text aria-live="polite" variant="name" align="center" isTabular style={styles.value}>
-          {children}
-        </Text>
-      ) : (
-        children
-      )}
+      {children}
       <IconButton
         icon={Plus}
         label={t('components.increase', { label })}
@@ -56,5 +49,4 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
-  value: { flexGrow: 1, flexShrink: 1, minWidth: 40 },
 });

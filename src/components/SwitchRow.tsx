@@ -7,10 +7,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_TRAVEL = 20;
 
-interface SwitchRowProps extends Pick<
-  ListRowProps,
-  'title' | 'description' | 'icon' | 'tone' | 'isDisabled'
-> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'tone'> {
   value: boolean;
   onChange(value: boolean): void;
 }

@@ -44,15 +44,19 @@ export function TextField({
   useImperativeHandle(ref, () => input.current as TextInput, []);
   useSheetAutoFocus(input, autoFocus && sheet ? sheet.animatedIndex : null);
 
-  const handleFocus: TextInputProps['onFocus'] = (event) => {
-    // A sheet rises above the keyboard only after a custom input has registered as its target.
-    const { target } = event.nativeEvent;
+  // A sheet rises above the keyboard only while a custom input is registered as its target.
+  function setSheetTarget(target: number | undefined): void {
     sheet?.animatedKeyboardState.set({ ...sheet.animatedKeyboardState.get(), target });
+  }
+
+  const handleFocus: TextInputProps['onFocus'] = (event) => {
+    setSheetTarget(event.nativeEvent.target);
     setIsFocused(true);
     onFocus?.(event);
   };
 
   const handleBlur: TextInputProps['onBlur'] = (event) => {
+    setSheetTarget(undefined);
     setIsFocused(false);
     onBlur?.(event);
   };

@@ -36,6 +36,8 @@ export interface ItemSummary extends ItemWithRelations {
   isLow: boolean;
   /** Low by days left, yet enough for every remaining dose. */
   coversCourse: boolean;
+  /** Low, and not enough to finish the course. */
+  needsRefill: boolean;
 }
 
 /** Yields the item's doses that may still use stock: today's unmarked ones and all later ones. */
@@ -77,7 +79,7 @@ export function summarizeItem(item: ItemWithRelations, basis: ForecastBasis): It
   const isLow = isItemLow(item, basis.today);
   const isCourse = daysLeft !== null && item.schedules.every(({ endDate }) => endDate !== null);
   const coversCourse = isLow && isCourse && forecastStock(item, basis).type !== 'runsOut';
-  return { ...item, daysLeft, isLow, coversCourse };
+  return { ...item, daysLeft, isLow, coversCourse, needsRefill: isLow && !coversCourse };
 }
 
 /** How much must be added to the stock to cover every dose up to and including `untilDate`. */

@@ -23,7 +23,7 @@ export interface BackupFlow {
   /** Closes the dialog and aborts a running transfer. */
   cancel(): void;
   /** Shows `error`. A refused token opens the link screen instead. */
-  fail(error: RequestError): void;
+  showFailure(error: RequestError): void;
 }
 
 const IDLE: BackupStep = { type: 'idle' };
@@ -36,13 +36,13 @@ export function useBackupFlow(onComplete?: () => void): BackupFlow {
   const transfer = useRef<AbortController | null>(null);
   useEffect(() => () => transfer.current?.abort(), []);
 
-  function fail(error: RequestError): void {
+  function showFailure(error: RequestError): void {
     const isShown = error.reason !== 'unauthorized' && error.reason !== 'cancelled';
     setStep(isShown ? { type: 'failed', error } : IDLE);
     if (error.reason === 'unauthorized') navigation.navigate('LinkAccount');
   }
 
-  function complete(type: 'backup' | 'restore'): void {
+  function completeTransfer(type: 'backup' | 'restore'): void {
     setStep(IDLE);
     actions.showSnackbar({ message: t(`account.complete.${type}`) });
     onComplete?.();
@@ -66,22 +66,22 @@ export function useBackupFlow(onComplete?: () => void): BackupFlow {
     });
     transfer.current = null;
     if (result.ok) onSuccess(result.value);
-    else fail(result.error);
+    else showFailure(result.error);
   }
 
   function askToRestore(backup: BackupMetadata | null): void {
     if (backup) setStep({ type: 'confirmRestore', backup });
-    else fail(new RequestError('noBackup', 'The account has no backup'));
+    else showFailure(new RequestError('noBackup', 'The account has no backup'));
   }
 
   return {
     step,
-    fail,
+    showFailure,
     backUp: (replacedEtag) =>
       void runTransfer(
         'backup',
         (options) => actions.backUp({ ...options, replacedEtag }),
-        (outcome) => (outcome.type === 'conflict' ? setStep(outcome) : complete('backup')),
+        (outcome) => (outcome.type === 'conflict' ? setStep(outcome) : completeTransfer('backup')),
       ),
     requestRestore: (backup) =>
       backup
@@ -91,7 +91,8 @@ export function useBackupFlow(onComplete?: () => void): BackupFlow {
             ({ signal }) => actions.fetchBackupMetadata(signal),
             askToRestore,
           ),
-    restore: () => void runTransfer('restore', actions.restoreBackup, () => complete('restore')),
+    restore: () =>
+      void runTransfer('restore', actions.restoreBackup, () => completeTransfer('restore')),
     // A transfer keeps its dialog until it has ended, since it may be too late to abort it.
     cancel: () => (transfer.current ? transfer.current.abort() : setStep(IDLE)),
   };

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Dose } from '../../domain/dose';
+import { joinDetails } from '../../domain/text';
 import { Icon } from '../Icon';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
@@ -30,7 +31,7 @@ export function CollapsedDoses({ title, doses, onExpand }: CollapsedDosesProps):
       <ListRow
         icon={CheckCheck}
         title={title}
-        description={counts.join(' · ')}
+        description={joinDetails(counts)}
         trailing={<Icon icon={ChevronDown} size={20} />}
         isExpanded={false}
         onPress={onExpand}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Dose } from '../../domain/dose';
+import { joinDetails } from '../../domain/text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing, useIsLargeText } from '../../theme';
 import { DoseChips } from '../DoseChips';
@@ -23,7 +24,7 @@ export function DoseSummary({ dose }: { dose: Dose }): ReactElement {
         <Text variant="name">{dose.itemName}</Text>
         <DetailLayout style={styles.details}>
           <Text variant="detail" color="secondary">
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(details)}
           </Text>
           <DoseChips dose={dose} />
         </DetailLayout>

@@ -49,7 +49,7 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
           quantity: formatQuantity(dose.amount, dose.unit),
         });
 
-  function answer(action: DoseAction): void {
+  function recordAnswer(action: DoseAction): void {
     if (recordDoses([dose], action)) onDone();
   }
 
@@ -66,7 +66,7 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
           title={t('dose.sheet.take')}
           description={stock === null ? undefined : describeStock(stock - dose.amount, dose.unit)}
           trailing={answerTrailing}
-          onPress={() => answer('taken')}
+          onPress={() => recordAnswer('taken')}
         />
       )}
       {dose.source === 'auto' && (
@@ -75,7 +75,7 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
           title={t('dose.sheet.confirm')}
           description={stockUnchanged}
           trailing={answerTrailing}
-          onPress={() => answer('taken')}
+          onPress={() => recordAnswer('taken')}
         />
       )}
       {dose.status !== 'skipped' && !dose.isExtra && (
@@ -85,7 +85,7 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
           title={t('dose.sheet.skip')}
           description={isTaken ? stockReturned : stockUnchanged}
           trailing={answerTrailing}
-          onPress={() => answer('skip')}
+          onPress={() => recordAnswer('skip')}
         />
       )}
       {dose.status !== 'unmarked' && (
@@ -95,7 +95,7 @@ export function DoseActions({ dose, stock, onCorrect, onDone }: DoseActionsProps
           title={t(dose.isExtra ? 'dose.sheet.remove' : 'common.undo')}
           description={isTaken ? stockReturned : t('dose.sheet.unmark')}
           trailing={answerTrailing}
-          onPress={() => answer('undo')}
+          onPress={() => recordAnswer('undo')}
         />
       )}
       {canSnooze && <SnoozeRow doseId={dose.id} onSnoozed={onDone} />}

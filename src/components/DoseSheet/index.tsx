@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../domain/text';
 import type { LocalDate } from '../../domain/time';
 import { useAppState, useQueries } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -46,7 +47,7 @@ export function DoseSheet({ doseId, date, onClose }: DoseSheetProps): ReactEleme
   return (
     <Sheet
       title={dose.itemName}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(subtitleParts)}
       leading={<ItemTile unit={dose.unit} color={dose.color} />}
       onClose={onClose}
     >

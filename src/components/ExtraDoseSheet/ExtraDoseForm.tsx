@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Intake } from '../../domain/doseTransition';
@@ -26,10 +26,14 @@ export function ExtraDoseForm({ item, onLogged }: ExtraDoseFormProps): ReactElem
   const queries = useQueries();
   const recentIntake = useMemo(() => queries.getRecentIntake(item.id), [queries, item.id]);
   const initialAmount = recentIntake.lastDose?.amount ?? item.schedules[0]?.amount ?? ONE_UNIT;
+  const isLogged = useRef(false);
 
   function logDose(intake: Intake): void {
+    // A second tap can arrive before the sheet has closed.
+    if (isLogged.current) return;
     const result = actions.logExtraDose(item.id, intake);
     if (!result.ok) return;
+    isLogged.current = true;
     platform.playHapticTick();
     actions.showSnackbar({
       message: t('dose.feedback.logged', {

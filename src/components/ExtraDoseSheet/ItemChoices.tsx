@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ItemWithRelations } from '../../domain/item';
+import { joinDetails } from '../../domain/text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../theme';
 import { ItemTile } from '../ItemTile';
@@ -33,7 +34,7 @@ export function ItemChoices({ items, onChoose }: ItemChoicesProps): ReactElement
           <ListRow
             key={item.id}
             title={item.name}
-            description={details.filter(Boolean).join(' · ')}
+            description={joinDetails(details)}
             leading={!isLargeText && <ItemTile unit={item.unit} color={item.color} size={40} />}
             onPress={() => onChoose(item.id)}
           />

@@ -6,7 +6,7 @@ export const itemEditor = {
   lookUpName: 'Look up name',
   kind: 'Type',
   quantity: 'How many you have',
-  recountHint: 'More doses were marked than you had. Count and enter what is left.',
+  recountHint: 'More doses were marked than you had. Enter what is left, or use Adjust if none is.',
   unit: 'Unit',
   unitName: {
     tablet: 'Tablet',

@@ -52,7 +52,7 @@ export const reminderCheck = {
     next: 'Next reminder',
     dateTime: '{{date}}, {{time}}',
     until: 'Reminders are set until {{date}}, {{time}}',
-    untilDescription: 'Opening Dosekeep or answering a reminder sets the next ones.',
+    untilDescription: 'Opening Dosekeep sets the next ones.',
     none: 'No reminders coming up',
     noneDescription: 'They appear here once an item has a dose ahead and its reminders are on.',
   },

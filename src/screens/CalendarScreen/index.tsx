@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { addMonths, getMonthRange } from '../../domain/localDate';
 import { useAppState } from '../../hooks/useAppStore';
 import { useDateSelection } from '../../hooks/useDateSelection';
-import { useDaySummaries } from '../../hooks/useDayDoses';
+import { useDaySummaries } from '../../hooks/useDaySummaries';
 import { usePanelContentStyle } from '../../hooks/usePanelContentStyle';
 import { Legend } from './components/Legend';
 import { MonthGrid } from './components/MonthGrid';

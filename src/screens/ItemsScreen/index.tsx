@@ -13,6 +13,7 @@ import { PanelScrollView } from '../../components/PanelScrollView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { isInCategory } from '../../domain/item';
+import { joinDetails } from '../../domain/text';
 import { useAppState } from '../../hooks/useAppStore';
 import type { TabScreenProps } from '../../navigation/routes';
 import { ItemList } from './components/ItemList';
@@ -26,11 +27,11 @@ export function ItemsScreen({ navigation }: TabScreenProps<'Items'>): ReactEleme
     [allItems, categoryFilter],
   );
 
-  const lowCount = items.filter(({ isLow, coversCourse }) => isLow && !coversCourse).length;
-  const subtitle = [
+  const lowCount = items.filter(({ needsRefill }) => needsRefill).length;
+  const subtitle = joinDetails([
     t('items.count', { count: items.length }),
     ...(lowCount > 0 ? [t('items.lowCount', { count: lowCount })] : []),
-  ].join(' · ');
+  ]);
   const emptyKey = categoryFilter === null ? 'empty' : 'emptyCategory';
   const addAction = {
     icon: Plus,

@@ -8,7 +8,7 @@ import { ChoiceRow } from '../../../components/ChoiceRow';
 import { ListGroup } from '../../../components/ListGroup';
 import { EXPORT_FORMATS, type ExportFormat } from '../../../domain/exportRequest';
 
-const FORMAT_LOOKS = {
+const FORMAT_STYLES = {
   pdf: { icon: FileText, tone: 'coral' },
   excel: { icon: FileSpreadsheet, tone: 'green' },
 } as const;
@@ -26,7 +26,7 @@ export function FormatSection({ value, onChange }: FormatSectionProps): ReactEle
         {EXPORT_FORMATS.map((format) => (
           <ChoiceRow
             key={format}
-            {...FORMAT_LOOKS[format]}
+            {...FORMAT_STYLES[format]}
             role="radio"
             title={t(`exportScreen.format.${format}.title`)}
             description={t(`exportScreen.format.${format}.description`)}

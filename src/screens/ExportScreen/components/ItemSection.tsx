@@ -11,6 +11,7 @@ import { SelectableChip } from '../../../components/SelectableChip';
 import { WrapRow } from '../../../components/WrapRow';
 import { getItemState, type ExportableItem } from '../../../domain/exportRequest';
 import { isInCategory } from '../../../domain/item';
+import { joinDetails } from '../../../domain/text';
 import { useAppState } from '../../../hooks/useAppStore';
 import { spacing, useIsLargeText } from '../../../theme';
 import type { ItemSelection } from '../useItemSelection';
@@ -36,13 +37,11 @@ export function ItemSection({ items, selection }: ItemSectionProps): ReactElemen
 
   function describeItem(item: ExportableItem): string {
     const state = getItemState(item);
-    return [
+    return joinDetails([
       state !== 'active' && t(`report.state.${state}`),
       ...item.categories.map(({ name }) => name),
       formatRecordCount(item.recordCount),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   }
 
   const bulkAction =

@@ -7,6 +7,7 @@ import { ItemTile } from '../../../components/ItemTile';
 import { Text } from '../../../components/Text';
 import { WrapRow } from '../../../components/WrapRow';
 import type { ItemWithRelations } from '../../../domain/item';
+import { joinDetails } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { spacing, useIsLargeText } from '../../../theme';
 
@@ -23,7 +24,7 @@ export function ItemHeading({ item }: { item: ItemWithRelations }): ReactElement
         </Text>
         <WrapRow>
           <Text variant="detail" color="secondary" style={styles.description}>
-            {[t(`common.kind.${item.kind}`), formatInstruction(item)].filter(Boolean).join(' · ')}
+            {joinDetails([t(`common.kind.${item.kind}`), formatInstruction(item)])}
           </Text>
           {item.categories.map((category) => (
             <CategoryChip key={category.id} category={category} />

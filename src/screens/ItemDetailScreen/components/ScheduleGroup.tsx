@@ -11,6 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { ItemWithRelations, Unit } from '../../../domain/item';
 import type { Schedule } from '../../../domain/schedule';
+import { joinDetails } from '../../../domain/text';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useScheduleDates } from '../../../hooks/useScheduleDates';
@@ -26,7 +27,7 @@ function ScheduleRow({ schedule, unit }: { schedule: Schedule; unit: Unit }): Re
     <ListRow
       leading={<DayPeriodIcon timeOfDay={timeOfDay} />}
       title={formatTime(timeOfDay)}
-      description={[formatPattern(pattern), isStartShown && start, end].filter(Boolean).join(' · ')}
+      description={joinDetails([formatPattern(pattern), isStartShown && start, end])}
       value={formatQuantity(amount, unit)}
     />
   );

@@ -15,6 +15,7 @@ import { FORECAST_YEARS, type ItemSummary } from '../../../domain/forecast';
 import { getItemStatus } from '../../../domain/itemStatus';
 import { addDays } from '../../../domain/localDate';
 import { toUnits } from '../../../domain/quantity';
+import { joinDetails } from '../../../domain/text';
 import type { LocalDate } from '../../../domain/time';
 import { useAppState, useQueries } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -30,7 +31,7 @@ export function SupplyCard({ item }: { item: ItemSummary }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'refill' | 'adjust' | null>(null);
   const forecast = useMemo(() => queries.forecastStock(item), [queries, item]);
   const status = getItemStatus(item, today);
-  const isLow = item.isLow && !item.coversCourse;
+  const isLow = item.needsRefill;
 
   function describeLastDate(date: LocalDate | null): string {
     if (date === null) return t('itemDetail.forecast.notEnough');
@@ -76,7 +77,7 @@ export function SupplyCard({ item }: { item: ItemSummary }): ReactElement {
           {isLow && <Chip label={t('items.lowStock')} tone="warning" icon={Package} />}
         </WrapRow>
         <Text variant="detail" color="secondary">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </Text>
       </View>
       <StockChart item={item} forecast={forecast} tone={isLow ? 'warning' : 'accent'} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { previewSupply, type SupplyPreview } from '../../../domain/supplyPreview';
@@ -32,9 +33,11 @@ export function SupplyLine(): ReactElement | null {
   const preview = previewSupply({ quantity, schedules }, clock);
   return (
     preview && (
-      <Text aria-live="polite" variant="detail" weight="semiBold" align="center" maxScale={1.3}>
-        {describeSupply(preview)}
-      </Text>
+      <View aria-live="polite">
+        <Text variant="detail" weight="semiBold" align="center" maxScale={1.3}>
+          {describeSupply(preview)}
+        </Text>
+      </View>
     )
   );
 }

@@ -92,7 +92,7 @@ export function ItemCard({
             </WrapRow>
           </View>
           <DaysLeft
-            item={{ daysLeft: item.daysLeft, isLow: item.isLow && !item.coversCourse }}
+            item={{ daysLeft: item.daysLeft, isLow: item.needsRefill }}
             caption={statusText ?? t('items.daysLeftUnit', { count })}
           />
         </View>

@@ -13,7 +13,7 @@ import { useActions } from '../../../hooks/useAppStore';
 import type { ReminderStatus } from '../../../hooks/useReminderStatus';
 import type { Tone } from '../../../theme';
 
-const STATUS_LOOKS: Record<ReminderStatus, { icon: LucideIcon; tone: Tone }> = {
+const STATUS_STYLES: Record<ReminderStatus, { icon: LucideIcon; tone: Tone }> = {
   checking: { icon: Bell, tone: 'neutral' },
   blocked: { icon: BellOff, tone: 'danger' },
   failed: { icon: TriangleAlert, tone: 'danger' },
@@ -26,7 +26,7 @@ export function StatusCard({ status }: { status: ReminderStatus }): ReactElement
   const { rescheduleReminders } = useActions();
   return (
     <HeroCard
-      {...STATUS_LOOKS[status]}
+      {...STATUS_STYLES[status]}
       title={t(`reminderCheck.status.${status}.title`)}
       message={t(`reminderCheck.status.${status}.message`)}
     >

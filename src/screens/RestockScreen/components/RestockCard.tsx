@@ -9,6 +9,7 @@ import { ItemTile } from '../../../components/ItemTile';
 import { Text } from '../../../components/Text';
 import { WrapRow } from '../../../components/WrapRow';
 import type { RestockLine } from '../../../domain/restock';
+import { joinDetails } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createThemedStyles, sizes, spacing, useIsLargeText } from '../../../theme';
 
@@ -33,10 +34,10 @@ export function RestockCard({ line, onRefill }: RestockCardProps): ReactElement 
   }
 
   const stock = formatStock(item.quantity, item.unit);
-  const supply = [
+  const supply = joinDetails([
     item.quantity < 0 ? stock : t('restock.inStock', { stock }),
     ...(item.daysLeft ? [t('common.days', { count: item.daysLeft })] : []),
-  ].join(' · ');
+  ]);
 
   return (
     <Card style={styles.card}>

@@ -12,7 +12,7 @@ import { DayCell } from '../../../components/DayCell';
 import { addDays, countDaysBetween, getWeekRange } from '../../../domain/localDate';
 import type { LocalDate } from '../../../domain/time';
 import { useAppState } from '../../../hooks/useAppStore';
-import { useDaySummaries } from '../../../hooks/useDayDoses';
+import { useDaySummaries } from '../../../hooks/useDaySummaries';
 import { useWeekPadding } from '../../../hooks/useWeekPadding';
 import { spacing } from '../../../theme';
 
