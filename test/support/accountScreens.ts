@@ -3,7 +3,8 @@ import { configure, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServer } from '../fakeServer';
 import { EMAIL, linkAccount } from './account';
 import { createItemDraft } from './drafts';
-import { renderApp, type RenderAppOptions, type RenderedApp } from './renderApp';
+import type { RenderAppOptions, RenderedApp } from './renderApp';
+import { renderOnSettings } from './settingsScreens';
 
 // A request and the renders after it can outlast the default second on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
@@ -13,13 +14,12 @@ export async function pressButton(name: string): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
-export async function renderSettings(
+/** An empty phone whose requests go to `server`. */
+export function renderSettings(
   server: FakeServer,
   options?: RenderAppOptions,
 ): Promise<RenderedApp> {
-  const app = await renderApp({ ...options, apiAdapter: server.adapter });
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-  return app;
+  return renderOnSettings({ arrange: undefined, ...options, apiAdapter: server.adapter });
 }
 
 /** A linked phone with one item, Zinc. */

@@ -87,7 +87,7 @@ function LinkedAccount({ link }: { link: AccountLink }): ReactElement {
           {banner}
         </BackupCard>
       )}
-      <AccountRemovalRows link={link} onError={flow.fail} />
+      <AccountRemovalRows link={link} onError={flow.showFailure} />
       <BackupDialogs flow={flow} />
     </>
   );
