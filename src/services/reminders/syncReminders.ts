@@ -1,4 +1,4 @@
-import { parseNotificationId } from '../../domain/notificationId';
+import { formatNotificationId, parseNotificationId } from '../../domain/notificationId';
 import { HOUR_MS, type Instant } from '../../domain/time';
 import type { Database } from '../../platform/database';
 import type { Platform } from '../../platform/platform';
@@ -65,8 +65,13 @@ export async function syncReminders(
     const delay = overview.clock.now - fireAt;
     return delay >= 0 && delay < LATE_DELIVERY_MS && !status.isObsolete(id);
   };
+  const itemsToAlert = canNotify ? plan.itemsToAlert : [];
+  // `sendRefillAlert` cancels these itself. Cancelling them afterwards could remove the new alert.
+  const alertIds = itemsToAlert.map(({ id }) =>
+    formatNotificationId({ type: 'refill', itemId: id }),
+  );
   const changes = listPendingChanges(
-    pending.filter((entry) => !isDeliveryPending(entry)),
+    pending.filter((entry) => !isDeliveryPending(entry) && !alertIds.includes(entry.id)),
     planned,
     scope,
     status.isObsolete,
@@ -74,7 +79,6 @@ export async function syncReminders(
   const skipped = canNotify ? pending.filter(status.isSkippedByClockChange) : [];
   const idsToDismiss = status.listIdsToDismiss(displayedIds);
 
-  const itemsToAlert = canNotify ? plan.itemsToAlert : [];
   await Promise.all(
     itemsToAlert.map((item) => tryCall(sendRefillAlert(overview, scheduler, item, textOptions))),
   );
