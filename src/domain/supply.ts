@@ -4,6 +4,9 @@ import type { Hundredths } from './quantity';
 import { isScheduleActive, type Pattern, type ScheduleFields } from './schedule';
 import type { LocalDate } from './time';
 
+/** A supply bar is full at this many days left, or at twice the refill threshold if that is more. */
+export const FULL_SUPPLY_DAYS = 30;
+
 function getFrequency(pattern: Pattern): { doseCount: number; dayCount: number } {
   switch (pattern.type) {
     case 'daily':

@@ -19,8 +19,11 @@ export interface ScheduledNotification extends NotificationContent {
 
 export type PendingNotification = Pick<ScheduledNotification, 'id' | 'title' | 'body' | 'fireAt'>;
 
+/** The buttons of a reminder, in order. Each value is also the button's native action identifier. */
+export const BUTTON_ACTIONS = ['taken', 'skip', 'snooze'] as const;
+
 /** `open` is a tap on the notification itself. */
-export type NotificationAction = 'taken' | 'skip' | 'snooze' | 'open';
+export type NotificationAction = (typeof BUTTON_ACTIONS)[number] | 'open';
 
 export interface NotificationResponse {
   /** Equal on every repeated delivery of one button press, and different for any other press. */

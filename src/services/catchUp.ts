@@ -1,7 +1,7 @@
 import { selectLastCatchUpDate, updateLastCatchUpDate } from '../db/catchUpState';
 import { insertRecords, selectOccurrenceKeys } from '../db/doseRecords';
 import { selectItems } from '../db/items';
-import { markElapsedAlertsSent, updateRefillAlertState } from '../db/refillAlertStates';
+import { markElapsedAlertsSent } from '../db/refillAlertStates';
 import { deleteReceiptsBefore } from '../db/responseReceipts';
 import { deleteSnoozesBefore } from '../db/snoozes';
 import { appendStockEvents } from '../db/stockEvents';
@@ -16,9 +16,9 @@ import {
 } from '../domain/occurrence';
 import { isScheduleActive } from '../domain/schedule';
 import type { StockEvent } from '../domain/stockEvent';
-import { isItemLow } from '../domain/supply';
 import { DAY_MS, type LocalDate } from '../domain/time';
 import type { WriteContext } from './context';
+import { rearmRefillAlert } from './rearmRefillAlert';
 
 const RECEIPT_RETENTION_MS = 90 * DAY_MS;
 
@@ -53,17 +53,13 @@ function recordElapsedOccurrences(context: WriteContext, from: LocalDate): void 
 }
 
 /** A schedule that starts or ends, as in a taper, can end a low period without a refill. */
-function rearmAfterScheduleBoundaries(
-  { database, today }: WriteContext,
-  lastDate: LocalDate,
-): void {
+function rearmAfterScheduleBoundaries(context: WriteContext, lastDate: LocalDate): void {
+  const { database, today } = context;
   for (const item of selectItems(database)) {
     const hasBoundary = item.schedules.some(
       (schedule) => isScheduleActive(schedule, lastDate) !== isScheduleActive(schedule, today),
     );
-    if (hasBoundary && !isItemLow({ ...item, pausedAt: null }, today)) {
-      updateRefillAlertState(database, { itemId: item.id, lastAlertedAt: null });
-    }
+    if (hasBoundary) rearmRefillAlert(context, item);
   }
 }
 

@@ -1,9 +1,8 @@
 import { getItem } from '../db/items';
-import { updateRefillAlertState } from '../db/refillAlertStates';
 import { appendStockEvents } from '../db/stockEvents';
 import { MAX_QUANTITY, type Hundredths } from '../domain/quantity';
-import { isItemLow } from '../domain/supply';
 import type { WriteContext } from './context';
+import { rearmRefillAlert } from './rearmRefillAlert';
 
 /** Brings the stock to `quantity` with one ledger event, and re-arms the refill alert unless still low. */
 export function setStock(
@@ -12,7 +11,7 @@ export function setStock(
   quantity: Hundredths,
   reason: 'initial' | 'refill' | 'adjust',
 ): void {
-  const { database, clock, today, createId } = context;
+  const { database, clock, createId } = context;
   const item = getItem(database, itemId);
   const delta = quantity - item.quantity;
   if (delta > 0 && quantity > MAX_QUANTITY) {
@@ -23,9 +22,7 @@ export function setStock(
       { id: createId(), itemId, at: clock.now, delta, reason, doseRecordId: null },
     ]);
   }
-  if (!isItemLow({ ...item, quantity, pausedAt: null }, today)) {
-    updateRefillAlertState(database, { itemId, lastAlertedAt: null });
-  }
+  rearmRefillAlert(context, { ...item, quantity });
 }
 
 export function refillItem(context: WriteContext, itemId: string, amount: Hundredths): void {

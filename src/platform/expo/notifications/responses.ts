@@ -1,9 +1,12 @@
 import * as Notifications from 'expo-notifications';
 
 import type { Instant } from '../../../domain/time';
-import type { NotificationAction, NotificationResponseHandler } from '../../reminderScheduler';
+import {
+  BUTTON_ACTIONS,
+  type NotificationAction,
+  type NotificationResponseHandler,
+} from '../../reminderScheduler';
 import { listJournalEntries, type JournalEntry } from './responseJournal';
-import { BUTTON_ACTIONS } from './setup';
 
 /** The fields of a press that are equal on every delivery path. */
 interface Press {

@@ -2,13 +2,10 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { i18n } from '../../../i18n/i18n';
-import type { NotificationAction, NotificationContent } from '../../reminderScheduler';
+import { BUTTON_ACTIONS, type NotificationContent } from '../../reminderScheduler';
 
 /** expo-notifications does not allow `:` or `-` in a category identifier. */
 export const ACTION_CATEGORY_ID = 'doseActions';
-
-/** Each value is also the button's native action identifier. */
-export const BUTTON_ACTIONS = ['taken', 'skip', 'snooze'] as const satisfies NotificationAction[];
 
 async function createChannel(
   channel: NotificationContent['channel'],

@@ -14,6 +14,7 @@ import { Touchable } from '../../../components/Touchable';
 import { WrapRow } from '../../../components/WrapRow';
 import type { ItemSummary } from '../../../domain/forecast';
 import { getItemStatus } from '../../../domain/itemStatus';
+import { FULL_SUPPLY_DAYS } from '../../../domain/supply';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import {
@@ -25,9 +26,6 @@ import {
   useIsLargeText,
 } from '../../../theme';
 import { DaysLeft } from './DaysLeft';
-
-/** The supply bar is full at this many days left, or at twice the refill threshold if that is more. */
-const FULL_SUPPLY_DAYS = 30;
 
 export type MoveAction = 'moveUp' | 'moveDown';
 

@@ -12,10 +12,9 @@ import { Text } from '../../../components/Text';
 import { WrapRow } from '../../../components/WrapRow';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { BUTTON_ACTIONS } from '../../../platform/reminderScheduler';
 import { FLOATING_SHADOW, spacing } from '../../../theme';
 import { createExampleDoses } from '../exampleDoses';
-
-const NOTIFICATION_ACTIONS = ['taken', 'skip', 'snooze'] as const;
 
 /** A drawing of a reminder, which shows the effect of the switch under it. */
 export function ReminderExample(): ReactElement {
@@ -42,7 +41,7 @@ export function ReminderExample(): ReactElement {
           </View>
         </View>
         <WrapRow style={styles.actions}>
-          {NOTIFICATION_ACTIONS.map((action) => (
+          {BUTTON_ACTIONS.map((action) => (
             <Text key={action} variant="detail" weight="semiBold" color="accent">
               {t(`notifications.action.${action}`)}
             </Text>

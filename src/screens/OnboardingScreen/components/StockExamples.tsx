@@ -8,10 +8,9 @@ import { ItemTile } from '../../../components/ItemTile';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { WrapRow } from '../../../components/WrapRow';
+import { FULL_SUPPLY_DAYS } from '../../../domain/supply';
 import { spacing } from '../../../theme';
 import { createExampleDoses } from '../exampleDoses';
-
-const FULL_SUPPLY_DAYS = 30;
 
 export function StockExamples(): ReactElement {
   const { t } = useTranslation();
