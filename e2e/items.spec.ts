@@ -17,25 +17,31 @@ async function listReminderDates(preview: PreviewDriver): Promise<(string | unde
 
 test.beforeEach(({ page }) => completeOnboarding(page));
 
-test('paused days are neither due nor missed, and an edit does not resume', async ({
-  page,
-  preview,
-}) => {
-  await startNewItem(page, 'Zinc', '30');
-  await page.getByRole('switch', { name: 'Auto-dose' }).click();
-  await saveItem(page);
-  await pressButton(page, /^Zinc, 30 tablets/);
+test.describe('a paused auto-dose item', () => {
+  test.beforeEach(async ({ page }) => {
+    await startNewItem(page, 'Zinc', '30');
+    await page.getByRole('switch', { name: 'Auto-dose' }).click();
+    await saveItem(page);
+    await pressButton(page, /^Zinc, 30 tablets/);
+    await pressButton(page, 'Pause');
+  });
 
-  await pressButton(page, 'Pause');
-  await pressButton(page, 'Edit');
-  await fillField(page, 'Name', 'Zinc citrate');
-  await saveItem(page);
-  await expect.poll(() => listReminderDates(preview)).toEqual([]);
-  await preview.call('setLocalTime', '2027-01-17 12:00');
-  await pressButton(page, 'Resume');
+  test('is not resumed by an edit', async ({ page, preview }) => {
+    await pressButton(page, 'Edit');
+    await fillField(page, 'Name', 'Zinc citrate');
+    await saveItem(page);
 
-  await expect(page.getByText(/^30 tablets · Lasts until/)).toBeVisible();
-  await expect.poll(async () => (await listReminderDates(preview))[0]).toBe('2027-01-18');
+    await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
+    await expect.poll(() => listReminderDates(preview)).toEqual([]);
+  });
+
+  test('has no doses for the paused days once it is resumed', async ({ page, preview }) => {
+    await preview.call('setLocalTime', '2027-01-17 12:00');
+    await pressButton(page, 'Resume');
+
+    await expect(page.getByText(/^30 tablets · Lasts until/)).toBeVisible();
+    await expect.poll(async () => (await listReminderDates(preview))[0]).toBe('2027-01-18');
+  });
 });
 
 test('a monthly dose on day 31 falls on the last day of February', async ({ page, preview }) => {

@@ -41,20 +41,25 @@ test('private reminders name no item, also after a restart', async ({ page, prev
   expect(JSON.stringify(pending)).not.toMatch(/Metformin|Ramipril|Vitamin|Mum|Dad/);
 });
 
-test('the reminder check leads from a denied permission to a delivered test', async ({
-  page,
-  preview,
-}) => {
-  await preview.call('setPermissions', { notifications: 'denied' });
-  await page.getByRole('button', { name: 'Reminder check, Off' }).click();
-  await page.getByRole('button', { name: 'Allow notifications' }).click();
-  expect((await preview.call('getStatus')).openedSettings).toEqual(['notifications']);
+test.describe('the reminder check, opened with the permission denied,', () => {
+  test.beforeEach(async ({ page, preview }) => {
+    await preview.call('setPermissions', { notifications: 'denied' });
+    await page.getByRole('button', { name: 'Reminder check, Off' }).click();
+  });
 
-  await preview.call('setPermissions', { notifications: 'granted' });
-  await expect(page.getByText(/^Reminders are set until/)).toBeVisible();
-  await page.getByRole('button', { name: 'Send a test reminder' }).click();
-  await expect(page.getByText(/^Coming in 5 seconds/)).toBeVisible();
-  await preview.call('advanceMinutes', 1);
+  test('opens the system setting', async ({ page, preview }) => {
+    await page.getByRole('button', { name: 'Allow notifications' }).click();
 
-  expect(await listDisplayedTitles(preview)).toEqual(['Test reminder']);
+    expect((await preview.call('getStatus')).openedSettings).toEqual(['notifications']);
+  });
+
+  test('delivers a test reminder once the permission is granted', async ({ page, preview }) => {
+    await preview.call('setPermissions', { notifications: 'granted' });
+    await expect(page.getByText(/^Reminders are set until/)).toBeVisible();
+    await page.getByRole('button', { name: 'Send a test reminder' }).click();
+    await expect(page.getByText(/^Coming in 5 seconds/)).toBeVisible();
+    await preview.call('advanceMinutes', 1);
+
+    expect(await listDisplayedTitles(preview)).toEqual(['Test reminder']);
+  });
 });

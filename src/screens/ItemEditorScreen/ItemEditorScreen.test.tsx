@@ -174,14 +174,29 @@ test('Look up name starts from the typed name', async () => {
   expect(await screen.findByRole('alert', { name: /No connection, try again/ })).toBeVisible();
 });
 
-test('deleting asks first, then returns to Items without reminders, even from a changed form', async () => {
+test('deleting asks first', async () => {
+  const app = await renderItemEditor({});
+
+  await app.press('Delete item');
+
+  expect(screen.getByRole('heading', { name: 'Delete this item?' })).toBeVisible();
+});
+
+test('deleting returns to Items, even from a changed form', async () => {
   const app = await renderItemEditor({});
   await typeInto('Name', 'Changed');
 
   await app.press('Delete item');
-  expect(screen.getByRole('heading', { name: 'Delete this item?' })).toBeVisible();
   await app.press('Delete');
 
   expect(screen.getByRole('heading', { name: 'No items yet' })).toBeVisible();
+});
+
+test('deleting cancels the reminders', async () => {
+  const app = await renderItemEditor({});
+
+  await app.press('Delete item');
+  await app.press('Delete');
+
   expect(app.platform.scheduler.state.getState().pending).toEqual([]);
 });
